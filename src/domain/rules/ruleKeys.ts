@@ -1,0 +1,81 @@
+export const RULE_KEYS = [
+  // Corporate tax
+  'corporate_final',
+  'local_corporate_final',
+  'corporate_estimated_payment',
+  'corporate_interim',
+  'local_corporate_interim',
+  'director_remuneration_review',
+  // Consumption tax
+  'consumption_final',
+  'consumption_estimated_payment',
+  'consumption_interim',
+  'consumption_election',
+  // Payroll taxes and annual filings
+  'withholding_monthly',
+  'withholding_half_year',
+  'resident_monthly',
+  'resident_half_year',
+  'year_end_adjustment',
+  'statutory_reports',
+  'salary_payment_report',
+  'depreciable_asset_return',
+  // Social and labour insurance
+  'social_premium',
+  'standard_remuneration_report',
+  'standard_remuneration_update',
+  'social_rate_review',
+  'labour_annual_declaration',
+  'labour_direct_debit',
+  'labour_instalment_2',
+  'labour_instalment_3',
+  'overtime_agreement',
+  // First year
+  'incorporation_notice',
+  'blue_return_application',
+  'payroll_office_notice',
+  'social_office_registration',
+  // Procedures
+  'social_enrolment',
+  'dependant_report',
+  'employment_enrolment',
+  'labour_registration',
+  'labour_initial_premium',
+  'employment_office_registration',
+  'social_loss_report',
+  'employment_loss_report',
+  'resident_change_report',
+  'withholding_certificate',
+  'labour_final_premium',
+  'employment_office_closure',
+  'bonus_report',
+  'no_bonus_report',
+  'remuneration_change_report',
+  'maternity_exemption_request',
+  'childcare_exemption_request',
+  'childcare_benefit_claim',
+  'care_premium_start',
+  'care_premium_end',
+  'age_70_report',
+  'age_75_report',
+  'social_office_change',
+  'labour_office_change',
+  'employment_office_change',
+  'injury_report',
+  'minor_injury_report',
+  'custom_deadline',
+] as const;
+
+export type RuleKey = (typeof RULE_KEYS)[number];
+
+export const CATEGORIES = [
+  'corporate',
+  'consumption',
+  'withholding',
+  'resident',
+  'social',
+  'labour',
+  'annual',
+] as const;
+
+export type Category = (typeof CATEGORIES)[number];

@@ -1,0 +1,6 @@
+import type { Language } from '../domain/language';
+
+export interface Locale {
+  /** The supported language that best matches the device's preferences. */
+  getDeviceLanguage(): Language;
+}
