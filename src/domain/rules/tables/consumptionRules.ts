@@ -1,0 +1,84 @@
+import { isTaxable, type TaxProfile } from '../../company/taxProfile';
+import { getMonthEnd } from '../../dates/month';
+import { createMonthPeriod } from '../../dates/period';
+import type { Occurrence, RuleTable } from '../deadlineRule';
+import {
+  eachFiscalYear,
+  withinEachFiscalYear,
+  type RuleYear,
+} from '../recurrences';
+
+/** The consumption tax extension requires the corporate one (消費税法45条の2). */
+function hasExtension(profile: TaxProfile): boolean {
+  return profile.hasFilingExtension && profile.hasConsumptionFilingExtension;
+}
+
+const MONTHS_PER_INTERIM = { 1: 6, 3: 3, 11: 1 };
+
+/**
+ * Each interim is due two months after its period. Monthly interims are not due before the
+ * end of month 4, or of month 5 with the extension, so the first ones share a date.
+ */
+function listInterims(year: RuleYear): Occurrence[] {
+  const { profile, firstMonth, lastMonth } = year;
+  const interimCount = profile.consumptionInterims;
+  if (!isTaxable(profile) || interimCount === 0 || year.isFirstYear) {
+    return [];
+  }
+  const monthCount = MONTHS_PER_INTERIM[interimCount];
+  const earliestDueMonth = firstMonth + (hasExtension(profile) ? 4 : 3);
+  const interims: Occurrence[] = [];
+  for (
+    let start = firstMonth;
+    start + monthCount <= lastMonth;
+    start += monthCount
+  ) {
+    const end = start + monthCount - 1;
+    interims.push({
+      period: createMonthPeriod(start, end),
+      originalDue: getMonthEnd(Math.max(end + 2, earliestDueMonth)),
+    });
+  }
+  return interims;
+}
+
+export const consumptionRules = {
+  consumption_final: {
+    category: 'consumption',
+    shift: 'next',
+    basis: {
+      ja: '消費税法 45条・45条の2',
+      en: 'Consumption Tax Act, Arts. 45, 45-2',
+    },
+    recurrence: eachFiscalYear({
+      when: isTaxable,
+      due: ({ lastMonth, profile }) =>
+        getMonthEnd(lastMonth + (hasExtension(profile) ? 3 : 2)),
+    }),
+  },
+  consumption_estimated_payment: {
+    category: 'consumption',
+    shift: 'next',
+    basis: {
+      ja: '消費税法 45条の2第4項',
+      en: 'Consumption Tax Act, Art. 45-2(4)',
+    },
+    recurrence: eachFiscalYear({
+      when: profile => isTaxable(profile) && hasExtension(profile),
+      due: ({ lastMonth }) => getMonthEnd(lastMonth + 2),
+    }),
+  },
+  consumption_interim: {
+    category: 'consumption',
+    shift: 'next',
+    basis: { ja: '消費税法 42条', en: 'Consumption Tax Act, Art. 42' },
+    recurrence: withinEachFiscalYear(listInterims),
+  },
+  consumption_election: {
+    category: 'consumption',
+    kind: 'optional',
+    shift: 'none',
+    basis: { ja: '消費税法 9条・37条', en: 'Consumption Tax Act, Arts. 9, 37' },
+    recurrence: eachFiscalYear({ when: isTaxable, due: year => year.endDate }),
+  },
+} satisfies RuleTable;
