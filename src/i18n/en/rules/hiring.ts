@@ -17,7 +17,7 @@ export const hiringRules = {
     timeLimit: 'Within 5 days',
     counting: '5 days from {{date}}, counting that first day of work as day 1.',
     notes: [
-      'It covers staff on at least three quarters of full-time hours and days. In larger companies (51 or more insured, until September 2027) it also covers those on 20 hours a week.',
+      'It covers staff on at least three quarters of full-time hours and days. Where 51 or more are insured (a number that falls in stages from October 2027), it also covers those on 20 hours a week.',
       EARLIER_READING_NOTE,
     ],
     lateNote:
@@ -59,7 +59,7 @@ export const hiringRules = {
     timeLimit: 'By the 10th of the next month',
     counting: 'The 10th of the month after their first day, {{date}}.',
     notes: [
-      'It covers staff who work at least 20 hours a week (until September 2028) and are expected to stay 31 days or more. Daytime students are normally excluded.',
+      'It covers staff who work at least 20 hours a week (10 from October 2028) and are expected to stay 31 days or more. Daytime students are normally excluded.',
     ],
     lateNote:
       'You can still enrol them from their first day. Hello Work may ask for wage and attendance records and a written reason, so check with them and file.',
