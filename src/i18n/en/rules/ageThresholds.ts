@@ -81,7 +81,7 @@ export const ageThresholdsRules = {
     lateNote:
       'You can still file. Send it soon, so that their dependants’ next insurance is not held up.',
     steps: [
-      'Collect any 資格確認書 and 高齢受給者証 cards from them and their family',
+      'Collect any health insurance certificates (資格確認書, 高齢受給者証) from them and their family',
       'File the report with the birthday as the loss date',
       'Stop deducting the health premium from the birthday month',
       'Tell their dependants to join another scheme',

@@ -49,16 +49,16 @@ export const annualFilingsRules = {
     title: 'Salary reports to municipalities',
     explanation:
       'The salary report (給与支払報告書) tells each person’s municipality what you paid them last year, so that it can set their resident tax.',
-    office: 'Municipality of residence on 1 January',
+    office: 'Each person’s municipality',
     timeLimit: 'By 31 January',
     counting: '31 January after the year in which you paid the salaries.',
     notes: [
       'It is needed even for a sole paid director, and normally for part-timers and people who left during the year.',
     ],
     lateNote:
-      'You can still file. A late report can delay the resident tax notice beyond June, so send it soon.',
+      'You can still file. Resident tax from June is worked out from it, so send it soon.',
     steps: [
-      'Confirm where each person lived on 1 January',
+      'Confirm where each person lived on 1 January, or on the day they left',
       'Prepare each person’s statement from the year-end adjustment',
       'Prepare a cover sheet (総括表) for each municipality',
       'File through eLTAX or on paper',
@@ -73,7 +73,7 @@ export const annualFilingsRules = {
     counting:
       '31 January, for assets owned on 1 January, whatever your year-end.',
     notes: [
-      'The return is needed even if the assets are too small to be taxed.',
+      'The return is normally needed even if the assets are too small to be taxed.',
       'Land, buildings, vehicles that bear vehicle tax, and software are left out.',
     ],
     lateNote:

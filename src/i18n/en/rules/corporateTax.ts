@@ -116,7 +116,7 @@ export const corporateTaxRules = {
   director_remuneration_review: {
     title: 'Last day to change directors’ pay',
     explanation:
-      'A change to directors’ monthly pay (定期同額給与) stays fully deductible if it is decided by this date.',
+      'A change to directors’ monthly pay (定期同額給与) normally stays deductible if it is decided by this date.',
     office: 'Company resolution; nothing to file',
     timeLimit: 'First 3 months of the year',
     counting:

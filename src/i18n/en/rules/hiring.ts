@@ -42,7 +42,7 @@ export const hiringRules = {
       EARLIER_READING_NOTE,
     ],
     lateNote:
-      'You can still file, though a long delay may call for more documents. Medical costs covered after someone stopped qualifying must be repaid, so send it soon.',
+      'You can still file. Medical costs covered after someone stopped qualifying must be repaid, so send it soon.',
     steps: [
       'Confirm the family member’s relationship, date of birth and My Number',
       'Check their expected income for the next year and where they live',

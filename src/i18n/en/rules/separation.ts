@@ -61,7 +61,7 @@ export const separationRules = {
       'If they leave in January to April, deduct the rest of the tax up to May in one sum. In June to December, do so only if they ask.',
     ],
     lateNote:
-      'You can still file. Until you do, their tax shows as unpaid by the company and a demand may arrive, so send it soon.',
+      'You can still file. Until you do, the municipality still expects their tax from you, so send it soon.',
     steps: [
       'Check on the tax notice how much is deducted and how much remains',
       'Settle how the rest is paid: in one sum, by them, or through their next employer',

@@ -28,7 +28,7 @@ export const EXEMPTION_REQUEST_NOTE =
   'Without a request there is no exemption. With one, both the employee’s and the company’s shares are waived.';
 
 export const NATIONAL_RETURN_LATE_NOTE =
-  'You can still file. A late-filing penalty and interest may be added, but they are lower if you file before the tax office asks. File and pay as soon as you can.';
+  'You can still file. A late-filing penalty and interest may be added, but the penalty is lower if you file before the tax office asks. File and pay as soon as you can.';
 export const ESTIMATED_PAYMENT_LATE_NOTE =
   'You are not in arrears if you pay by the extended filing date, but interest runs until you pay. Paying even a rough figure now keeps it low.';
 export const INTERIM_LATE_NOTE =
@@ -42,7 +42,7 @@ export const LABOUR_PAYMENT_LATE_NOTE =
 export const OFFICE_CHANGE_LATE_NOTE =
   'You can still file. Until you do, notices and bills go to the old name or address, so send it soon.';
 export const EXEMPTION_LATE_NOTE =
-  'This date is a target. You can still apply after the leave, though a late request may need a written reason and other records. Check with the pension office and send it.';
+  'This date is a target. Premiums are billed until you apply. Ask the pension office what it needs for a request after the leave, and send it soon.';
 export const INJURY_LATE_NOTE =
   'Report it now, even if it is late. Not reporting at all can be punished as concealing a work injury. Tell the labour standards office why it was delayed.';
 

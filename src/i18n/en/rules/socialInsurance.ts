@@ -36,7 +36,7 @@ export const socialInsuranceRules = {
       'The new amounts apply from September. If you deduct premiums a month later, they first affect October’s pay.',
     ],
     lateNote:
-      'You can still file. Without a report, the pension office may set the amounts itself, so send it soon.',
+      'You can still file. The pension office sends a reminder, and September’s premiums depend on the report, so send it soon.',
     steps: [
       'List everyone insured on 1 July, less those who are left out',
       'Total the pay given in April, May and June, commuting allowance included',

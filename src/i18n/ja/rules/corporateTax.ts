@@ -114,7 +114,7 @@ export const corporateTaxRules = {
   director_remuneration_review: {
     title: '役員報酬の改定期限',
     explanation:
-      '毎月の役員報酬を変える場合は、この日までに決めると改定後も全額を損金にできます。',
+      '毎月の役員報酬を変える場合は、この日までに決めると改定後も原則として損金にできます。',
     office: '社内で決議（届出は不要）',
     timeLimit: '期首から3か月',
     counting: '事業年度の初日を1日目として3か月です。休日でも延びません。',
