@@ -24,15 +24,25 @@ export interface CalendarSync {
     knownCalendarId: string | null,
     title: string,
   ): Promise<string>;
-  /** The entries that the app wrote into the calendar. Entries that the user added are omitted. */
+  /**
+   * The entries that the app wrote, up to seven years before and after today. Entries that
+   * the user added are omitted. Rejects if the calendar no longer exists.
+   */
   listEntries(calendarId: string): Promise<CalendarEntry[]>;
-  /** Creates an entry, or updates `calendarEventId`. Resolves to the entry's id. */
+  /**
+   * Updates `calendarEventId`, or creates an entry if that is null or no longer exists.
+   * Resolves to the entry's id. Rejects if the calendar no longer exists.
+   */
   upsertEvent(
     calendarId: string,
     content: CalendarEntryContent,
     calendarEventId: string | null,
   ): Promise<string>;
+  /** Resolves if the entry no longer exists. */
   removeEvent(calendarEventId: string): Promise<void>;
-  /** Removes what the app wrote. Resolves if the calendar no longer exists. */
+  /**
+   * Removes the app's entries, and the calendar too unless the user added entries to it.
+   * Resolves if the calendar no longer exists.
+   */
   removeAllEvents(calendarId: string): Promise<void>;
 }

@@ -1,6 +1,6 @@
 export interface PickedFile {
   sizeBytes: number;
-  /** Decodes the file as UTF-8. */
+  /** Decodes the file as UTF-8, and rejects if it is not. Call it at most once. */
   readText(): Promise<string>;
 }
 
