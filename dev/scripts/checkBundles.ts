@@ -16,15 +16,21 @@ const HERMESC_DIRECTORY =
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
 
+/** Metro writes an index map, with one section for each module. */
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;
 }
 
 function listDevelopmentModules(sourceMapPath: string): string[] {
-  const sourceMap: { sources: string[] } = JSON.parse(
+  const sourceMap: IndexSourceMap = JSON.parse(
     readFileSync(sourceMapPath, 'utf8'),
   );
-  return sourceMap.sources
+  return sourceMap.sections
+    .flatMap(section => section.map.sources)
     .map(source => path.relative('.', source))
     .filter(source => DEVELOPMENT_PATH_PATTERN.test(source));
 }
