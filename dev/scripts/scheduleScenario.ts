@@ -68,12 +68,13 @@ const PROCEDURE_FIELDS = procedureSchema.options.flatMap(option =>
 
 const scenarioProcedureSchema = z
   .partialRecord(z.enum(PROCEDURE_FIELDS), z.unknown())
-  .pipe(
-    withDefaults(
-      { id: 'procedure', personName: '', ...OPTION_DEFAULTS },
-      procedureSchema,
-    ),
-  )
+  .transform((fields): unknown => ({
+    id: 'procedure',
+    personName: '',
+    ...OPTION_DEFAULTS,
+    ...fields,
+  }))
+  .pipe(procedureSchema)
   .refine(
     procedure =>
       !('endDate' in procedure) || procedure.endDate >= procedure.date,

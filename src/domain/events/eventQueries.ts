@@ -25,13 +25,17 @@ export function listYearEvents(
   return data.events.filter(event => event.fiscalYearId === year.id);
 }
 
-/** The actionable events of all `companies` and all years, soonest first. */
+/** The actionable events of all `companies` and all years, and any in `pinnedIds`, soonest first. */
 export function listActionableEvents(
   companies: CompanyData[],
   today: IsoDate,
+  pinnedIds: string[] = [],
 ): TaxEvent[] {
+  const isListed = (event: TaxEvent) =>
+    isActionable(event, today) ||
+    (pinnedIds.includes(event.id) && !event.isBackfilled);
   return companies
-    .flatMap(({ events }) => events.filter(event => isActionable(event, today)))
+    .flatMap(({ events }) => events.filter(isListed))
     .sort(compareEvents);
 }
 
@@ -40,18 +44,21 @@ export function listEarlierYearEvents(
   data: CompanyData,
   year: FiscalYear,
   today: IsoDate,
+  pinnedIds: string[],
 ): TaxEvent[] {
   const earlierYearIds = data.fiscalYears
     .filter(({ endDate }) => endDate < year.startDate)
     .map(({ id }): string | null => id);
-  return data.events.filter(
-    event =>
-      isActionable(event, today) && earlierYearIds.includes(event.fiscalYearId),
+  return listActionableEvents([data], today, pinnedIds).filter(event =>
+    earlierYearIds.includes(event.fiscalYearId),
   );
 }
 
-/** The open backfilled events that were due since the setup year began. */
-export function listBackfilledEvents(data: CompanyData): TaxEvent[] {
+/** The backfilled events that were due since the setup year began: the open ones and any in `pinnedIds`. */
+export function listBackfilledEvents(
+  data: CompanyData,
+  pinnedIds: string[] = [],
+): TaxEvent[] {
   const setupYear = getNearestYear(
     data.fiscalYears,
     getSetupDate(data.company),
@@ -59,7 +66,7 @@ export function listBackfilledEvents(data: CompanyData): TaxEvent[] {
   return data.events.filter(
     event =>
       event.isBackfilled &&
-      event.status === 'open' &&
+      (event.status === 'open' || pinnedIds.includes(event.id)) &&
       event.due >= setupYear.startDate,
   );
 }
@@ -128,4 +135,14 @@ export function groupEvents<Event extends TaxEvent, Key>(
     groups.set(key, group);
   }
   return groups;
+}
+
+export function findFinalReturn(
+  data: CompanyData,
+  year: FiscalYear,
+): TaxEvent | undefined {
+  return data.events.find(
+    event =>
+      event.fiscalYearId === year.id && event.ruleKey === 'corporate_final',
+  );
 }

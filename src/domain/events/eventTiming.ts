@@ -67,3 +67,7 @@ export function getWindowStart(event: TaxEvent): IsoDate | null {
   const { opensOn } = RULES[event.ruleKey];
   return opensOn ? `${getYear(event.originalDue)}-${opensOn}` : null;
 }
+
+export function isLate({ state }: Timing): boolean {
+  return state === 'overdue' || state === 'pastTarget' || state === 'closed';
+}

@@ -1,4 +1,5 @@
 import { isTaxable, type TaxProfile } from '../../company/taxProfile';
+import { addDays, type IsoDate } from '../../dates/isoDate';
 import { getMonthEnd } from '../../dates/month';
 import { createMonthPeriod } from '../../dates/period';
 import type { Occurrence, RuleTable } from '../deadlineRule';
@@ -42,6 +43,11 @@ function listInterims(year: RuleYear): Occurrence[] {
   return interims;
 }
 
+/** Cancelling an invoice registration is due 15 days before the year after `yearEnd` begins. */
+export function getInvoiceCancellationDue(yearEnd: IsoDate): IsoDate {
+  return addDays(yearEnd, 1 - 15);
+}
+
 export const consumptionRules = {
   consumption_final: {
     category: 'consumption',
@@ -78,7 +84,10 @@ export const consumptionRules = {
     category: 'consumption',
     kind: 'optional',
     shift: 'none',
-    basis: { ja: '消費税法 9条・37条', en: 'Consumption Tax Act, Arts. 9, 37' },
+    basis: {
+      ja: '消費税法 9条・37条、国税庁タックスアンサー No.6629',
+      en: 'Consumption Tax Act, Arts. 9, 37; NTA Tax Answer No. 6629',
+    },
     recurrence: eachFiscalYear({ when: isTaxable, due: year => year.endDate }),
   },
 } satisfies RuleTable;

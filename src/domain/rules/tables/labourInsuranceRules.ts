@@ -43,9 +43,11 @@ function listAgreementDues(company: Company, year: number): IsoDate[] {
       const originalDue = getTermEnd(startsOn, 12 * (year - getYear(startsOn)));
       const isInForce = (profile: TaxProfile) =>
         profile.hasEmployees && profile.overtimeAgreementStartsOn === startsOn;
-      return isConditionMetOn(company, isInForce, originalDue)
-        ? [originalDue]
-        : [];
+      // The term's first day counts too: a setting that takes effect on that day still needs its filing.
+      const isOwed = [originalDue, addDays(originalDue, 1)].some(date =>
+        isConditionMetOn(company, isInForce, date),
+      );
+      return isOwed ? [originalDue] : [];
     })
     .sort();
 }
