@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  ReducedMotionContext,
+  useSystemReducedMotion,
+} from './src/hooks/useReducedMotion';
+import { ServicesContext } from './src/hooks/useServices';
+import { createToastStore, ToastContext } from './src/hooks/useToast';
+import { i18n } from './src/i18n/i18n';
+import { StoreGate } from './src/navigation/StoreGate';
+import { ErrorBoundary } from './src/screens/recovery/ErrorBoundary';
+import type { Services } from './src/services/Services';
+
+export default function App({ services }: { services: Services }) {
+  const [toastStore] = useState(() => createToastStore(services.clock));
+  const isMotionReduced = useSystemReducedMotion();
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={i18n}>
+        <SafeAreaProvider>
+          <ReducedMotionContext value={isMotionReduced}>
+            <ToastContext value={toastStore}>
+              <StatusBar barStyle="light-content" />
+              <ErrorBoundary>
+                <StoreGate />
+              </ErrorBoundary>
+            </ToastContext>
+          </ReducedMotionContext>
+        </SafeAreaProvider>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}

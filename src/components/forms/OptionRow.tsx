@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Fill } from '../Row';
+import { joinLabel, Touchable } from '../Touchable';
+
+interface OptionRowProps {
+  title: string;
+  subtitle?: string;
+  isSelected: boolean;
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+/** One radio choice in a sheet. Put the choices in a divided `Card`. */
+export function OptionRow({
+  title,
+  subtitle,
+  isSelected,
+  trailing,
+  onPress,
+}: OptionRowProps) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={joinLabel(title, subtitle)}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Icon
+        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+        size={22}
+        color={isSelected ? 'primary' : 'textSecondary'}
+      />
+      <Fill>
+        <AppText size="row" isBold={isSelected}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText size="secondary" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </Fill>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 8,
+  },
+});

@@ -1,0 +1,50 @@
+export const home = {
+  nextDeadline_one: 'Next deadline · {{count}} item',
+  nextDeadline_other: 'Next deadline · {{count}} items',
+  noNextDeadline: 'No upcoming deadline',
+  progress: 'This year',
+  upcoming: 'Upcoming',
+  seeAll: 'See all',
+  empty: {
+    title: 'Everything is done',
+    message: "A new year's deadlines are added by themselves",
+    action: 'Open the schedule',
+  },
+  finalReturns: {
+    title: 'Final returns',
+    paymentTitle: 'Estimated payment',
+    names: {
+      corporate_final: 'Corporate',
+      local_corporate_final: 'Local',
+      consumption_final: 'Consumption',
+      corporate_estimated_payment: 'Pay corporate',
+      consumption_estimated_payment: 'Pay consumption',
+    },
+  },
+  backfilled: {
+    cardTitle_one: '{{count}} deadline passed before you started',
+    cardTitle_other: '{{count}} deadlines passed before you started',
+    cardHint: 'Tick off the ones you have dealt with',
+    title: 'Before you started',
+    intro:
+      'These were due before you added the company. Tick what is done. "Not done" puts a deadline on Home as overdue.',
+    keep: 'Not done',
+    kept: 'Moved to Home',
+    markAll_one: 'Mark it as done',
+    markAll_other: 'Mark all {{count}} as done',
+    markedAll_one: 'Marked {{count}} as done',
+    markedAll_other: 'Marked {{count}} as done',
+    emptyTitle: 'All caught up',
+    emptyMessage: 'What comes next is on Home',
+    emptyAction: 'Back to Home',
+  },
+  consumptionCheck: {
+    cardTitle: 'A new fiscal year has begun',
+    cardHint: "Confirm this year's consumption tax settings",
+    sheetTitle: 'Consumption tax for {{year}}',
+    message:
+      "Your status and the number of interim returns can change from year to year. If last year's return isn't filed yet, come back once it is.",
+    confirm: 'Confirm',
+    later: 'Later',
+  },
+};

@@ -1,0 +1,23 @@
+export const settings = {
+  title: 'Settings',
+  sections: {
+    company: 'Company',
+    notifications: 'Reminders and calendar',
+    purchases: 'Apps and purchases',
+    backup: 'Backup',
+    about: 'About',
+  },
+  companyCount: '{{companyCount}} of {{limit}}',
+  language: {
+    title: 'Language',
+    ownName: 'English',
+    device: "Follow the phone's setting",
+  },
+  holidays: { title: 'Holiday data', range: 'Official through {{year}}' },
+  law: 'Rules follow the law',
+  asOf: 'As of {{date}}',
+  privacy: 'Privacy',
+  terms: 'Terms of use',
+  disclaimer:
+    'Kijitsu shows the general deadlines that the law sets. If a notice from an office gives another date, follow the notice.',
+};

@@ -1,0 +1,3 @@
+export function IncomingLinkHandler() {
+  return null;
+}

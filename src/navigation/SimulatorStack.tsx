@@ -1,0 +1,3 @@
+export function SimulatorStack() {
+  return null;
+}

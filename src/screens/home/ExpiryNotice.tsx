@@ -1,0 +1,3 @@
+export function ExpiryNotice() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OnboardingRestoreButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProcedureFormScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Company } from '../../domain/company/company';
+
+export function InvoiceAppRow(_props: { company: Company }) {
+  return null;
+}
