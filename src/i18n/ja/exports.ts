@@ -1,1 +1,1 @@
-export const exports = {};
+export const exportTexts = {};

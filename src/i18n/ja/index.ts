@@ -4,7 +4,7 @@ import { companies } from './companies';
 import { company } from './company';
 import { detail } from './detail';
 import { event } from './event';
-import { exports } from './exports';
+import { exportTexts } from './exports';
 import { formats } from './formats';
 import { home } from './home';
 import { invoice } from './invoice';
@@ -27,7 +27,7 @@ export const ja = {
   company,
   detail,
   event,
-  exports,
+  exports: exportTexts,
   formats,
   home,
   invoice,
