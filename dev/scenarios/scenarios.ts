@@ -11,7 +11,7 @@ import type { FakeServices } from '../../test/fakes/createFakeServices';
 import { buildClientCompanies, buildSampleCompany } from './sampleCompanies';
 
 const FORTY_CHARACTER_NAME =
-  '髙橋&𠮷田インターナショナル・コンサルティング・アンド・パートナーズ東日本合同会社';
+  '髙橋&𠮷田インターナショナル・コンサルティング・アンド・パートナーズ関東合同会社';
 
 function buildFiveCompanies(today: IsoDate): AppDataOptions {
   return {
@@ -70,7 +70,7 @@ const SCENARIOS = {
   'long-name': today => ({
     isPro: true,
     companies: [
-      buildSampleCompany(today, [...FORTY_CHARACTER_NAME].slice(-40).join('')),
+      buildSampleCompany(today, FORTY_CHARACTER_NAME),
       ...buildClientCompanies(today, 1, 2),
     ],
   }),

@@ -40,6 +40,11 @@ export function useCompanyForm(initialValues: CompanyDraft) {
       showToast({ tone: 'error', message: t('company.errors.summary') });
       if (errors.name || errors.yearEndMonth) {
         scrollRef.current?.scrollTo({ y: 0 });
+      } else if (
+        errors.registrationNumberText ||
+        errors.overtimeAgreementStartsOn
+      ) {
+        scrollRef.current?.scrollToEnd();
       }
       if (MORE_SETTINGS_FIELDS.some(field => errors[field])) {
         setIsExpanded(true);

@@ -155,5 +155,5 @@ const useStyles = createThemedStyles(colors => ({
     borderLeftWidth: 1,
     borderLeftColor: colors.tintBorder,
   },
-  countdown: { maxWidth: '36%' },
+  countdown: { maxWidth: '44%' },
 }));

@@ -13,8 +13,11 @@ export const settings = {
     ownName: 'English',
     device: "Follow the phone's setting",
   },
-  holidays: { title: 'Holiday data', range: 'Official through {{year}}' },
-  law: 'Rules follow the law',
+  holidays: {
+    title: 'Holiday data',
+    status: 'As of {{date}}, official through {{year}}',
+  },
+  law: 'Tax and insurance law',
   asOf: 'As of {{date}}',
   privacy: 'Privacy',
   terms: 'Terms of use',

@@ -13,7 +13,7 @@ export const settings = {
     ownName: '日本語',
     device: '端末の設定に合わせる',
   },
-  holidays: { title: '祝日データ', range: '{{year}}年まで確定' },
+  holidays: { title: '祝日データ', status: '{{date}}時点・{{year}}年まで確定' },
   law: '対応している法令',
   asOf: '{{date}}時点',
   privacy: 'プライバシー',

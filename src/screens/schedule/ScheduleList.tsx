@@ -61,6 +61,7 @@ export function ScheduleList({
     .flatMap(section => section.data).length;
   return (
     <SectionList
+      testID="schedule-list"
       sections={[...earlierYears, ...months.slice(foldedCount)]}
       keyExtractor={event => event.id}
       renderItem={renderEvent}

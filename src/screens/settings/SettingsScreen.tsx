@@ -65,17 +65,15 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
         <ListRow
           icon="calendar-star"
           title={t('settings.holidays.title')}
-          subtitle={t('settings.holidays.range', {
-            year: getYear(holidays.officialEndDate),
-          })}
-          value={t('settings.asOf', {
+          subtitle={t('settings.holidays.status', {
             date: formatDate(t, holidays.dataDate, 'long'),
+            year: getYear(holidays.officialEndDate),
           })}
         />
         <ListRow
           icon="scale-balance"
           title={t('settings.law')}
-          value={t('settings.asOf', {
+          subtitle={t('settings.asOf', {
             date: formatDate(t, `${LAW_MONTH}-01`, 'yearMonth'),
           })}
         />
