@@ -1,0 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { usePaywall } from '../../hooks/usePaywall';
+import { useToast } from '../../hooks/useToast';
+import { requestNotificationPermission } from '../../store/actions/reminderActions';
+import { selectIsPro } from '../../store/selectors';
+
+/**
+ * Completes the Paywall when Pro starts while it is open, whether by a purchase, a restore or a
+ * late approval. Returns whether the user had Pro before it opened.
+ */
+export function useCompleteOnUnlock(): boolean {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const showToast = useToast();
+  const { completePaywall } = usePaywall();
+  const isPro = useAppState(selectIsPro);
+  const isFocused = useIsFocused();
+  const [isAlreadyPro, setIsAlreadyPro] = useState(isPro);
+  if (isAlreadyPro && !isPro) {
+    setIsAlreadyPro(false);
+  }
+
+  // Without focus a legal page is on top, and completing would close that page instead.
+  const shouldComplete = isPro && !isAlreadyPro && isFocused;
+  useEffect(() => {
+    if (shouldComplete) {
+      requestNotificationPermission(store);
+      showToast({ tone: 'success', message: t('pro.unlocked') });
+      completePaywall();
+    }
+  }, [shouldComplete, store, showToast, completePaywall, t]);
+
+  return isAlreadyPro;
+}
