@@ -82,7 +82,10 @@ export function DevPanel({
           label="Storage writes"
           options={FAULT_MODES}
           value={storage.faults.getMode('setMany')}
-          onChange={mode => storage.faults.setMode(mode, 'setMany')}
+          onChange={mode => {
+            storage.faults.setMode(mode, 'setMany');
+            storage.faults.completeHungCalls();
+          }}
         />
         <Controls label="App">
           <button onClick={() => lifecycle.enterForeground()}>

@@ -36,10 +36,10 @@ function serializeChanges(records: Records, saved: Records) {
 
 async function removeUnlistedKeys(
   storage: KeyValueStorage,
-  isListed: (key: string) => boolean,
+  records: Records,
 ): Promise<void> {
   const keys = await listDataKeys(storage);
-  const unlistedKeys = keys.filter(key => !isListed(key));
+  const unlistedKeys = keys.filter(key => !records.has(key));
   if (unlistedKeys.length > 0) {
     await storage.removeMany(unlistedKeys);
   }
@@ -54,7 +54,8 @@ export function createDataWriter(
   savedData: AppData | null,
 ): (data: AppData) => Promise<void> {
   let saved: Records = savedData ? splitIntoRecords(savedData) : new Map();
-  let latest = saved;
+  // Settles, and never rejects, once the storage has finished everything that was asked of it.
+  let storageIdle: Promise<unknown> = Promise.resolve();
 
   return async function writeData(data) {
     const records = splitIntoRecords(data);
@@ -62,18 +63,19 @@ export function createDataWriter(
     if (Object.keys(entries).length === 0) {
       return;
     }
-    // A write that fails or times out may still land, so the next one rewrites every record.
+    // A write that timed out may still land. It must not land on top of this one.
+    await withTimeout(storageIdle, STORAGE_TIMEOUT_MS, clock);
+    // Until this write succeeds the stored state is unknown, so the next one rewrites every record.
     saved = new Map();
-    latest = records;
-    await withTimeout(storage.setMany(entries), STORAGE_TIMEOUT_MS, clock);
+    const write = storage.setMany(entries);
+    // An unlisted key is never read, so a failed removal only waits for the next one.
+    storageIdle = write
+      .then(() =>
+        ROOT_KEY in entries ? removeUnlistedKeys(storage, records) : undefined,
+      )
+      .catch(() => {});
+    await withTimeout(write, STORAGE_TIMEOUT_MS, clock);
     saved = records;
-    if (ROOT_KEY in entries) {
-      // An unlisted key is never read, so a failed removal only waits for the next one.
-      removeUnlistedKeys(
-        storage,
-        key => records.has(key) || latest.has(key),
-      ).catch(() => {});
-    }
   };
 }
 
