@@ -13,6 +13,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SHEET_RADIUS } from '../constants/theme';
+import { useRegisterSheet } from '../hooks/useOpenSheets';
 import { createThemedStyles } from '../hooks/useTheme';
 import { useTransitionValue } from '../hooks/useTransitionValue';
 import { AppText } from './AppText';
@@ -89,6 +90,7 @@ export function Sheet({
       ),
     [entryProgress, dragOffset],
   );
+  useRegisterSheet(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

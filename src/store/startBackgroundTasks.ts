@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '../services/Unsubscribe';
 import type { AppStore } from './appStore';
 import { startReconcilers } from './reconcilers/startReconcilers';
+import { removeLeftoverFiles } from './removeLeftoverFiles';
 import { watchDate } from './watchDate';
 import { watchEntitlement } from './watchEntitlement';
 import { watchHolidayFile } from './watchHolidayFile';
@@ -12,6 +13,7 @@ export function startBackgroundTasks(store: AppStore): Unsubscribe {
     watchEntitlement,
     watchHolidayFile,
     startReconcilers,
+    removeLeftoverFiles,
   ].map(startTask => startTask(store));
   return () => stopFunctions.forEach(stopTask => stopTask());
 }
