@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+import { buildCompanyData } from '../builders';
+import { press, renderApp } from '../renderApp';
+
+test('acceptance 4: a Sunday deadline shows the Monday and the original Sunday', async () => {
+  await renderApp({ companies: [buildCompanyData()] });
+
+  await press(/^Statutory payment reports/);
+
+  expect(screen.getByText('Original date').parent).toHaveTextContent(
+    'Original dateSun 31 Jan',
+  );
+  expect(screen.getByText('Due').parent).toHaveTextContent('DueMon 1 Feb');
+  expect(
+    screen.getByText(
+      '31 January is a Sunday, so the deadline moves to the next business day',
+    ),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,148 @@
+import { screen } from '@testing-library/react-native';
+import { getProfileAt } from '../../../src/domain/company/profileHistory';
+import { buildCompanyData, getEvent, withEventFields } from '../../builders';
+import type { FakeServices } from '../../fakes/createFakeServices';
+import { openCompanyForm } from '../../flows';
+import { press, readSavedData, renderApp, typeText } from '../../renderApp';
+
+const companyData = buildCompanyData({ setupDate: '2026-05-01' });
+
+async function openForm(data = companyData) {
+  const services = await renderApp({ companies: [data] });
+  await openCompanyForm();
+  return services;
+}
+
+async function readCompanyData(services: FakeServices) {
+  const [data] = (await readSavedData(services)).companies;
+  if (!data) {
+    throw new Error('Expected one stored company');
+  }
+  return data;
+}
+
+test('renaming asks nothing and keeps every memo', async () => {
+  const events = companyData.events.map(event => ({
+    ...event,
+    memo: `memo of ${event.id}`,
+  }));
+  const services = await openForm({ ...companyData, events });
+
+  await typeText('Company name', 'Renamed KK');
+  await press('Save');
+
+  expect(await readCompanyData(services)).toMatchObject({
+    company: { name: 'Renamed KK' },
+    events,
+  });
+});
+
+test('a consumption tax change preselects this fiscal year', async () => {
+  await openForm();
+
+  await press('Exempt', 'radio');
+  await press('Save');
+
+  expect(
+    screen.getByRole('radio', { name: 'This fiscal year, From 1 April 2026' }),
+  ).toBeChecked();
+});
+
+test("the half-year scheme starts next month and keeps January's payment", async () => {
+  const services = await openForm();
+  await press('Half-year withholding scheme', 'switch');
+  await press('Save');
+  expect(
+    screen.getByRole('radio', { name: 'A month I choose, From February 2027' }),
+  ).toBeChecked();
+
+  await press('Save these changes');
+
+  const data = await readCompanyData(services);
+  expect(getEvent(data, 'withholding_monthly', '2027-01').due).toBe(
+    '2027-02-10',
+  );
+  expect(getEvent(data, 'withholding_half_year').period).toBe(
+    '2027-02..2027-06',
+  );
+});
+
+test.each([
+  {
+    option: /^Next fiscal year/,
+    expectedStatuses: ['taxable', 'taxable', 'exempt'],
+  },
+  {
+    option: /^This fiscal year/,
+    expectedStatuses: ['taxable', 'exempt', 'exempt'],
+  },
+  {
+    option: /^It was wrong from the start/,
+    expectedStatuses: ['exempt', 'exempt', 'exempt'],
+  },
+])(
+  '$option gives $expectedStatuses for last, this and next year',
+  async ({ option, expectedStatuses }) => {
+    const services = await openForm();
+    await press('Exempt', 'radio');
+    await press('Save');
+
+    await press(option, 'radio');
+    await press('Save these changes');
+
+    const { company, fiscalYears } = await readCompanyData(services);
+    expect(
+      fiscalYears.map(
+        year => getProfileAt(company, year.endDate).consumptionStatus,
+      ),
+    ).toEqual(expectedStatuses);
+  },
+);
+
+test('the sheet marks a removed deadline that has a memo', async () => {
+  const { id } = getEvent(companyData, 'consumption_final', '2026-04..2027-03');
+  await openForm(withEventFields(companyData, id, { memo: 'Draft sent' }));
+
+  await press('Exempt', 'radio');
+  await press('Save');
+
+  expect(screen.getByRole('heading', { name: 'Removed' })).toBeOnTheScreen();
+  expect(screen.getByText('Has a memo')).toBeOnTheScreen();
+});
+
+test('the sheet shows a postponed deadline with both dates', async () => {
+  await openForm();
+  await press('More settings');
+
+  await press('Corporate tax filing extension', 'switch');
+  await press('Save');
+
+  expect(
+    screen.getAllByText('31 May 2027 → 30 Jun 2027 · FY Mar 2027'),
+  ).toHaveLength(2);
+});
+
+test('leaving with unsaved changes asks first', async () => {
+  await openForm();
+  await typeText('Company name', 'Renamed KK');
+
+  await press('Back');
+  await press('Keep editing');
+
+  expect(screen.getByLabelText('Company name')).toHaveDisplayValue(
+    'Renamed KK',
+  );
+});
+
+test('a failed save keeps the form open with its values', async () => {
+  const services = await openForm();
+  await typeText('Company name', 'Renamed KK');
+  services.storage.faults.setMode('fail');
+
+  await press('Save');
+
+  expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Company name')).toHaveDisplayValue(
+    'Renamed KK',
+  );
+});

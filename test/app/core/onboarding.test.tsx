@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+import { createCompanyThroughOnboarding } from '../../flows';
+import {
+  press,
+  readSavedData,
+  renderApp,
+  restartApp,
+  typeText,
+} from '../../renderApp';
+
+test('an empty form names the two required fields', async () => {
+  await renderApp();
+
+  await press('Create my deadlines');
+
+  expect(screen.getByText('Enter the company name')).toBeOnTheScreen();
+  expect(screen.getByText('Choose the year-end month')).toBeOnTheScreen();
+});
+
+test('a name over 40 characters is kept and gets a message', async () => {
+  await renderApp();
+
+  await createCompanyThroughOnboarding(() =>
+    typeText('Company name', 'a'.repeat(41)),
+  );
+
+  expect(
+    screen.getByText('Keep the name to 40 characters or fewer'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Company name')).toHaveDisplayValue(
+    'a'.repeat(41),
+  );
+});
+
+test('a company that pays nobody must answer both questions', async () => {
+  await renderApp();
+
+  await createCompanyThroughOnboarding(() => press('Nobody', 'radio'));
+
+  expect(screen.getAllByText('Choose yes or no')).toHaveLength(2);
+});
+
+test('an incorporation date adds the first-year filings', async () => {
+  const services = await renderApp();
+
+  await createCompanyThroughOnboarding(async () => {
+    await press('More settings');
+    await press(/^Incorporation date/);
+    await press('Previous month');
+    await press('Previous month');
+    await press('Mon 16 Nov 2026', 'radio');
+  });
+
+  const { companies } = await readSavedData(services);
+  expect(companies[0]?.events).toContainEqual(
+    expect.objectContaining({
+      ruleKey: 'blue_return_application',
+      due: '2027-02-15',
+    }),
+  );
+});
+
+test('a chosen language outlasts a restart', async () => {
+  const services = await renderApp();
+
+  await press('日本語');
+  await restartApp(services);
+
+  expect(
+    screen.getByRole('button', { name: '期限を作成する' }),
+  ).toBeOnTheScreen();
+});
