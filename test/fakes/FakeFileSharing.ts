@@ -18,6 +18,8 @@ export class FakeFileSharing implements FileSharing {
   temporaryFiles = new Map<string, TemporaryFile>();
   /** Every file that the share sheet offered, whatever the `result`, oldest first. */
   sharedFiles: SharedFile[] = [];
+  /** Stands in for the app that receives a shared file. */
+  receiveFile: (file: SharedFile) => void = () => {};
 
   writeTemporaryFile(fileName: string, content: string): Promise<string> {
     return this.faults.runCall('writeTemporaryFile', () =>
@@ -32,6 +34,9 @@ export class FakeFileSharing implements FileSharing {
         throw new Error(`No file exists at path=${path}`);
       }
       this.sharedFiles.push({ ...file, mimeType });
+      if (this.result === 'shared') {
+        this.receiveFile({ ...file, mimeType });
+      }
       return this.result;
     });
   }
