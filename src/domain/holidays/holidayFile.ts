@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isoDateSchema } from '../dates/isoDate';
 
-const holidaySchema = z.object({
+export const holidaySchema = z.object({
   date: isoDateSchema,
   name: z.object({ ja: z.string().min(1), en: z.string().min(1) }),
 });
