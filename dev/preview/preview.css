@@ -22,6 +22,11 @@ body,
   display: flex;
 }
 
+/* As on a phone, a drag is a gesture and selects no text. */
+body {
+  user-select: none;
+}
+
 /* A phone draws neither scroll bars that take up width nor a browser's focus ring on a text field. */
 body * {
   scrollbar-width: none;
