@@ -1,4 +1,7 @@
+import { publisher } from '../../src/constants/publisher';
 import type { LinkOpener } from '../../src/services/LinkOpener';
+import { ListenerSet } from '../../src/services/ListenerSet';
+import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import { FaultInjector } from './FaultInjector';
 
 export class FakeLinkOpener implements LinkOpener {
@@ -9,6 +12,24 @@ export class FakeLinkOpener implements LinkOpener {
   failingUrlPrefixes: string[] = [];
   openedUrls: string[] = [];
   systemSettingsOpenCount = 0;
+  private openListeners = new ListenerSet<string>();
+
+  get isInvoiceAppInstalled(): boolean {
+    return this.installedSchemes.has(publisher.invoiceApp.urlScheme);
+  }
+
+  installInvoiceApp(): void {
+    this.installedSchemes.add(publisher.invoiceApp.urlScheme);
+  }
+
+  uninstallInvoiceApp(): void {
+    this.installedSchemes.delete(publisher.invoiceApp.urlScheme);
+  }
+
+  /** `listener` plays the app that receives each opened URL. */
+  addOpenListener(listener: (url: string) => void): Unsubscribe {
+    return this.openListeners.addListener(listener);
+  }
 
   canOpenUrl(url: string): Promise<boolean> {
     return this.faults.runCall('canOpenUrl', () =>
@@ -25,6 +46,7 @@ export class FakeLinkOpener implements LinkOpener {
         throw new Error(`No app opened url=${url}`);
       }
       this.openedUrls.push(url);
+      this.openListeners.emitEvent(url);
     });
   }
 
