@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isoDateSchema } from '../dates/isoDate';
 import { estimateInputSchema, taxEstimateSchema } from './taxEstimate';
 
-/** All runs share one storage record. At under 2 KB a run, this keeps them below 200 KB. */
+/** All runs share one storage record. At under 3 KB a run, this keeps them below 300 KB. */
 export const MAX_RUN_COUNT = 100;
 
 export const simulationRunSchema = estimateInputSchema.required().extend({
