@@ -5,6 +5,7 @@ import {
   useColorScheme,
   View,
 } from 'react-native';
+import { Sheet } from '../../src/components/Sheet';
 import {
   darkColors,
   fontFamilies,
@@ -13,11 +14,12 @@ import {
   RADIUS,
   textSizes,
 } from '../../src/constants/theme';
+import { useServices } from '../../src/hooks/useServices';
 import type { HourPickerProps } from '../../src/services/NativeViews';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
-export function PreviewHourPicker({
+function HourGrid({
   hour: selectedHour,
   accessibilityLabel,
   onChangeHour,
@@ -54,6 +56,24 @@ export function PreviewHourPicker({
         );
       })}
     </View>
+  );
+}
+
+/** As on a phone, the picker is inline on iOS and a dialog that opens on mount on Android. */
+export function PreviewHourPicker(props: HourPickerProps) {
+  if (useServices().platform === 'ios') {
+    return <HourGrid {...props} />;
+  }
+  return (
+    <Sheet title={props.accessibilityLabel} onClose={props.onDismiss}>
+      <HourGrid
+        {...props}
+        onChangeHour={hour => {
+          props.onChangeHour(hour);
+          props.onDismiss();
+        }}
+      />
+    </Sheet>
   );
 }
 

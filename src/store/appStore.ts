@@ -10,9 +10,14 @@ import {
   type HolidayCalendar,
 } from '../domain/holidays/holidayCalendar';
 import type { Language } from '../domain/language';
+import type { PermissionState } from '../services/ReminderScheduler';
 import type { Services } from '../services/Services';
 import { EMPTY_DATA, type AppData } from './appData';
 import { createDataWriter } from './persistence/dataWriter';
+import {
+  createReconcilers,
+  type Reconcilers,
+} from './reconcilers/createReconcilers';
 
 export interface AppState {
   data: AppData;
@@ -26,11 +31,13 @@ export interface AppState {
   isAllCompaniesSelected: boolean;
   /** Events whose status changed a moment ago. Lists keep their rows in place meanwhile. */
   recentlyToggledIds: string[];
+  /** Null until the device has answered. */
+  notificationPermission: PermissionState | null;
 }
 
 export type DataUpdate = (data: AppData, context: GenerationContext) => AppData;
 
-export interface AppStore {
+export interface StoreCore {
   services: Services;
   state: StoreApi<AppState>;
   /**
@@ -38,6 +45,10 @@ export interface AppStore {
    * run one at a time. Rejects, with nothing changed, if `update` throws or the write fails.
    */
   commit(update: DataUpdate): Promise<void>;
+}
+
+export interface AppStore extends StoreCore {
+  reconcilers: Reconcilers;
 }
 
 /** Derives the date and the holiday table, and brings the events of `data` up to date with both. */
@@ -78,6 +89,7 @@ export function createAppStore(
     selectedYearId: null,
     isAllCompaniesSelected: false,
     recentlyToggledIds: [],
+    notificationPermission: null,
   }));
 
   async function applyUpdate(update: DataUpdate): Promise<void> {
@@ -98,5 +110,6 @@ export function createAppStore(
     return result;
   }
 
-  return { services, state, commit };
+  const core = { services, state, commit };
+  return { ...core, reconcilers: createReconcilers(core) };
 }

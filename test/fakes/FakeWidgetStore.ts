@@ -1,3 +1,8 @@
+import type { IsoDate } from '../../src/domain/dates/isoDate';
+import type {
+  WidgetData,
+  WidgetSnapshot,
+} from '../../src/domain/widget/widgetData';
 import type { WidgetStore } from '../../src/services/WidgetStore';
 import { FaultInjector } from './FaultInjector';
 
@@ -12,5 +17,14 @@ export class FakeWidgetStore implements WidgetStore {
       this.json = json;
       this.writeCount += 1;
     });
+  }
+
+  getData(): WidgetData | null {
+    return this.json === null ? null : JSON.parse(this.json);
+  }
+
+  /** What the widgets would draw on `date`. */
+  getSnapshot(date: IsoDate): WidgetSnapshot | undefined {
+    return this.getData()?.snapshots.find(snapshot => snapshot.date === date);
   }
 }

@@ -1,3 +1,15 @@
+import { CalendarSyncRow } from './CalendarSyncRow';
+import { DefaultReminders } from './DefaultReminders';
+import { NotifyHourRow } from './NotifyHourRow';
+import { WidgetRow } from './WidgetRow';
+
 export function NotificationRows() {
-  return null;
+  return (
+    <>
+      <DefaultReminders />
+      <NotifyHourRow />
+      <CalendarSyncRow />
+      <WidgetRow />
+    </>
+  );
 }
