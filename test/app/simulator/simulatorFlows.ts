@@ -1,0 +1,33 @@
+import { buildCompanyData } from '../../builders';
+import type { FakeServices } from '../../fakes/createFakeServices';
+import { press, renderApp, typeText, type AppOptions } from '../../renderApp';
+
+export const SUBMIT_LABEL = 'Estimate my taxes';
+export const CONFIRM_LABEL = 'Use it and estimate';
+
+/** The total for the amounts that `typeSampleAmounts` enters. */
+export const SAMPLE_TOTAL = '¥3,895,700';
+
+export async function openSimulator(
+  options: AppOptions = {},
+): Promise<FakeServices> {
+  const services = await renderApp({
+    companies: [buildCompanyData({ today: options.today })],
+    ...options,
+  });
+  await press('Simulator', 'tab');
+  return services;
+}
+
+export async function typeSampleAmounts(): Promise<void> {
+  await typeText('Taxable income', '10,000,000');
+  await typeText('Taxable sales', '30,000,000');
+  await typeText('Taxable purchases', '18,000,000');
+}
+
+/** As a free user with the year's run unused. */
+export async function spendFreeRun(): Promise<void> {
+  await typeSampleAmounts();
+  await press(SUBMIT_LABEL);
+  await press(CONFIRM_LABEL);
+}
