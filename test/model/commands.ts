@@ -1,0 +1,355 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import fc from 'fast-check';
+import { serializeBackup } from '../../src/domain/backup/backup';
+import { parseBackup } from '../../src/domain/backup/parseBackup';
+import type { CompanyData } from '../../src/domain/company/companyData';
+import { addDays } from '../../src/domain/dates/isoDate';
+import {
+  REMINDER_OFFSETS,
+  type TaxEvent,
+} from '../../src/domain/events/taxEvent';
+import type { Procedure } from '../../src/domain/procedures/procedure';
+import { restoreBackup } from '../../src/store/actions/backupActions';
+import { purchasePro } from '../../src/store/actions/billingActions';
+import {
+  disableCalendarSync,
+  enableCalendarSync,
+} from '../../src/store/actions/calendarActions';
+import {
+  addCompany,
+  deleteCompany,
+  editCompany,
+} from '../../src/store/actions/companyActions';
+import {
+  markEventDone,
+  reopenEvent,
+  saveMemo,
+} from '../../src/store/actions/eventActions';
+import {
+  deleteProcedure,
+  saveProcedure,
+} from '../../src/store/actions/procedureActions';
+import { setEventReminder } from '../../src/store/actions/reminderActions';
+import { profileArbitrary, profileChangesArbitrary } from '../arbitraries';
+import { expectDeviceInSync, PRIVATE_TEXT } from './invariants';
+import { FAULTY_SERVICES, type ModelRun } from './ModelRun';
+import { assignInput, removeInputsOf } from './userInputs';
+
+export interface Command {
+  execute(run: ModelRun): Promise<unknown> | void;
+  toString(): string;
+}
+
+function defineCommand<Parameters>(
+  name: string,
+  parameters: fc.Arbitrary<Parameters>,
+  execute: (run: ModelRun, parameters: Parameters) => Promise<unknown> | void,
+): fc.Arbitrary<Command> {
+  return parameters.map(values => ({
+    execute: run => execute(run, values),
+    toString: () => `${name}(${JSON.stringify(values)})`,
+  }));
+}
+
+function pickItem<Item>(items: Item[], index: number): Item | undefined {
+  return items[index % items.length];
+}
+
+/** The command does nothing while there is no company. */
+function defineCompanyCommand<Parameters>(
+  name: string,
+  parameters: fc.Arbitrary<Parameters>,
+  execute: (
+    run: ModelRun,
+    companyData: CompanyData,
+    parameters: Parameters,
+  ) => Promise<unknown> | void,
+) {
+  return defineCommand(
+    name,
+    fc.tuple(fc.nat(4), parameters),
+    (run, [index, values]) => {
+      const companyData = pickItem(run.data.companies, index);
+      return companyData && execute(run, companyData, values);
+    },
+  );
+}
+
+/** Picks among the next few events, so that commands often meet on the same one. */
+function defineEventCommand<Parameters>(
+  name: string,
+  parameters: fc.Arbitrary<Parameters>,
+  execute: (
+    run: ModelRun,
+    event: TaxEvent,
+    parameters: Parameters,
+  ) => Promise<unknown>,
+) {
+  return defineCompanyCommand(
+    name,
+    fc.tuple(fc.nat(11), parameters),
+    (run, { events }, [index, values]) => {
+      const { today } = run.store.state.getState();
+      const event = pickItem(
+        events.filter(({ due }) => due >= today),
+        index,
+      );
+      return event && execute(run, event, values);
+    },
+  );
+}
+
+function getDateIn(run: ModelRun, dayCount: number) {
+  return addDays(run.store.state.getState().today, dayCount);
+}
+
+const none = fc.constant(null);
+
+const toggleEvent = defineEventCommand('toggleEvent', none, (run, event) => {
+  const isOpen = event.status === 'open';
+  return run.saveChange(
+    (isOpen ? markEventDone : reopenEvent)(run.store, event),
+    assignInput(run.acknowledgedInputs, event.id, {
+      status: isOpen ? 'done' : 'open',
+    }),
+  );
+});
+
+const writeMemo = defineEventCommand(
+  'writeMemo',
+  fc.nat(9),
+  (run, event, number) => {
+    const memo = number === 0 ? '' : `${PRIVATE_TEXT} ${number}`;
+    return run.saveChange(
+      saveMemo(run.store, event, memo),
+      assignInput(run.acknowledgedInputs, event.id, { memo }),
+    );
+  },
+);
+
+const editProfile = defineCompanyCommand(
+  'editProfile',
+  fc.record({
+    profileChanges: profileChangesArbitrary,
+    offsetDays: fc.option(fc.integer({ min: -400, max: 400 })),
+  }),
+  (run, { company }, { profileChanges, offsetDays }) => {
+    const effectiveFrom =
+      offsetDays === null ? null : getDateIn(run, offsetDays);
+    return run.saveChange(
+      editCompany(run.store, company.id, {
+        details: { name: run.createId('Company ') },
+        profileChanges,
+        effectiveFrom,
+      }),
+    );
+  },
+);
+
+// One of three ids, so that a save is often an edit.
+const recordProcedure = defineCompanyCommand(
+  'recordProcedure',
+  fc.record({
+    slot: fc.nat(2),
+    offsetDays: fc.integer({ min: -20, max: 20 }),
+    isInsured: fc.boolean(),
+    changesPayroll: fc.boolean(),
+  }),
+  (run, { company }, { slot, offsetDays, isInsured, changesPayroll }) => {
+    const fields = {
+      id: `${company.id}_procedure-${slot}`,
+      date: getDateIn(run, offsetDays),
+      personName: PRIVATE_TEXT,
+      hasSocialInsurance: isInsured,
+      hasEmploymentInsurance: true,
+    };
+    const procedure: Procedure =
+      slot === 0
+        ? {
+            ...fields,
+            type: 'separation',
+            hasResidentTax: true,
+            isLastEmployee: changesPayroll,
+          }
+        : {
+            ...fields,
+            type: 'hire',
+            hasDependants: false,
+            isFirstEmployee: changesPayroll,
+          };
+    return run.saveChange(
+      saveProcedure(run.store, company.id, procedure, { updatesProfile: true }),
+    );
+  },
+);
+
+const removeProcedure = defineCompanyCommand(
+  'removeProcedure',
+  fc.nat(2),
+  (run, { company, procedures }, index) => {
+    const procedure = pickItem(procedures, index);
+    return (
+      procedure &&
+      run.saveChange(
+        deleteProcedure(run.store, company.id, procedure.id, {
+          updatesProfile: true,
+        }),
+        removeInputsOf(run.acknowledgedInputs, procedure.id),
+      )
+    );
+  },
+);
+
+const createCompany = defineCommand(
+  'createCompany',
+  profileArbitrary,
+  (run, profile) =>
+    run.saveChange(
+      addCompany(run.store, run.createId('added-'), {
+        ...profile,
+        name: 'Added KK',
+        incorporatedOn: null,
+        invoiceRegistrationNumber: null,
+      }),
+    ),
+);
+
+const removeCompany = defineCompanyCommand(
+  'removeCompany',
+  none,
+  (run, { company }) =>
+    run.saveChange(
+      deleteCompany(run.store, company.id),
+      removeInputsOf(run.acknowledgedInputs, company.id),
+    ),
+);
+
+const saveBackup = defineCompanyCommand('saveBackup', none, run => {
+  run.backup = {
+    json: serializeBackup(run.data, run.services.clock.getNow()),
+    inputs: run.acknowledgedInputs,
+  };
+});
+
+const restoreSavedBackup = defineCommand(
+  'restoreBackup',
+  none,
+  run =>
+    run.backup &&
+    run.saveChange(
+      restoreBackup(run.store, parseBackup(run.backup.json)),
+      run.backup.inputs,
+    ),
+);
+
+const toggleReminder = defineEventCommand(
+  'toggleReminder',
+  fc.tuple(fc.constantFrom(...REMINDER_OFFSETS), fc.boolean()),
+  (run, event, [offsetDays, isOn]) =>
+    run.settleAction(setEventReminder(run.store, event, offsetDays, isOn)),
+);
+
+const toggleCalendarSync = defineCommand('toggleCalendarSync', none, run =>
+  run.settleAction(
+    (run.data.settings.calendarSync ? disableCalendarSync : enableCalendarSync)(
+      run.store,
+    ),
+  ),
+);
+
+const purchase = defineCommand('purchase', none, run =>
+  run.settleAction(purchasePro(run.store)),
+);
+
+const expireSubscription = defineCommand(
+  'expireSubscription',
+  none,
+  ({ services }) => {
+    services.billing.isSubscribed = false;
+    services.lifecycle.enterForeground();
+  },
+);
+
+const restartApp = defineCommand('restartApp', none, run => run.restartApp());
+
+const advanceClock = defineCommand(
+  'advanceClock',
+  fc.constantFrom(1, 1, 10, 90, 430),
+  ({ services }, dayCount) => {
+    const { clock, lifecycle } = services;
+    lifecycle.enterBackground();
+    clock.setNow(
+      new Date(clock.getNow().getTime() + dayCount * millisecondsInDay),
+    );
+    lifecycle.enterForeground();
+  },
+);
+
+const setFault = defineCommand(
+  'setFault',
+  fc.tuple(
+    fc.constantFrom(...FAULTY_SERVICES),
+    fc.constantFrom('fail', 'hang', 'succeed'),
+  ),
+  ({ services }, [name, mode]) => services[name].faults.setMode(mode),
+);
+
+// Reads succeed, so that a run stops halfway through its writes.
+const setWriteFault = defineCommand(
+  'setWriteFault',
+  fc.constantFrom('fail', 'hang'),
+  ({ services }, mode) => {
+    services.reminders.faults.setMode(mode, 'scheduleReminder');
+    services.calendar.faults.setMode(mode, 'upsertEvent');
+  },
+);
+
+const completeHungCalls = defineCommand(
+  'completeHungCalls',
+  fc.constantFrom(...FAULTY_SERVICES),
+  ({ services }, name) => services[name].faults.completeHungCalls(),
+);
+
+const denyPermission = defineCommand(
+  'denyPermission',
+  fc.constantFrom('reminders', 'calendar'),
+  ({ services }, name) => {
+    services[name].permissionState = 'denied';
+  },
+);
+
+const recoverServices = defineCommand('recoverServices', none, async run => {
+  await run.recoverServices();
+  expectDeviceInSync(run);
+});
+
+function weigh(weight: number, ...commands: fc.Arbitrary<Command>[]) {
+  return commands.map(arbitrary => ({ weight, arbitrary }));
+}
+
+export const commandArbitrary = fc.oneof(
+  ...weigh(5, toggleEvent, writeMemo, setFault),
+  ...weigh(
+    2,
+    editProfile,
+    recordProcedure,
+    restartApp,
+    saveBackup,
+    restoreSavedBackup,
+    advanceClock,
+  ),
+  ...weigh(
+    1,
+    removeProcedure,
+    createCompany,
+    removeCompany,
+    toggleReminder,
+    toggleCalendarSync,
+    purchase,
+    expireSubscription,
+    setWriteFault,
+    completeHungCalls,
+    denyPermission,
+    recoverServices,
+  ),
+);
