@@ -18,6 +18,7 @@ export interface PageOptions {
   width?: number;
   height?: number;
   timeZone?: string;
+  reducedMotion?: 'reduce' | 'no-preference';
 }
 
 export interface PreviewPage {
@@ -78,13 +79,14 @@ export async function startPreview(
       width = 390,
       height = 844,
       timeZone = 'Asia/Tokyo',
+      reducedMotion = 'reduce',
     } = {}) {
       const page = await browser.newPage({
         viewport: { width, height },
         deviceScaleFactor: 2,
         colorScheme,
         timezoneId: timeZone,
-        reducedMotion: 'reduce',
+        reducedMotion,
         hasTouch: true,
       });
       page.setDefaultTimeout(15_000);

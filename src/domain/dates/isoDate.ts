@@ -1,8 +1,7 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
+import { formatISO } from 'date-fns/formatISO';
 import { z } from 'zod';
 
 /** A calendar date as `YYYY-MM-DD`. String order equals date order. */
@@ -18,11 +17,12 @@ export interface DateRange {
 
 /** Returns midnight of `date` in the device's time zone, which is what date-fns operates on. */
 export function parseIsoDate(date: IsoDate): Date {
-  return parseISO(date);
+  const monthNumber = Number(date.slice(5, 7));
+  return new Date(getYear(date), monthNumber - 1, Number(date.slice(8)));
 }
 
 export function formatIsoDate(date: Date): IsoDate {
-  return lightFormat(date, 'yyyy-MM-dd');
+  return formatISO(date, { representation: 'date' });
 }
 
 export function getYear(date: IsoDate): number {

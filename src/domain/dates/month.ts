@@ -40,7 +40,15 @@ export function getMonthStart(month: MonthIndex): IsoDate {
   return getDayOfMonth(month, 1);
 }
 
+// Nearly every rule asks for the same few month-ends.
+const monthEnds = new Map<MonthIndex, IsoDate>();
+
 export function getMonthEnd(month: MonthIndex): IsoDate {
-  const firstDay = new Date(getYearOfMonth(month), getMonthNumber(month) - 1);
-  return getDayOfMonth(month, getDaysInMonth(firstDay));
+  let monthEnd = monthEnds.get(month);
+  if (monthEnd === undefined) {
+    const firstDay = new Date(getYearOfMonth(month), getMonthNumber(month) - 1);
+    monthEnd = getDayOfMonth(month, getDaysInMonth(firstDay));
+    monthEnds.set(month, monthEnd);
+  }
+  return monthEnd;
 }

@@ -32,15 +32,26 @@ export function findOwningYear<Year extends DateRange>(
   return years.find(year => isInRange(date, year));
 }
 
+const RULE_INDEXES = new Map(
+  RULE_KEYS.map((ruleKey, index) => [ruleKey, index]),
+);
+
+function getRuleIndex({ ruleKey }: Deadline): number {
+  return RULE_INDEXES.get(ruleKey) ?? 0;
+}
+
 function compareStrings(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
 }
 
 /** Orders by due date, then by position in the rule list, then by id. */
 export function compareEvents(first: Deadline, second: Deadline): number {
   return (
     compareStrings(first.due, second.due) ||
-    RULE_KEYS.indexOf(first.ruleKey) - RULE_KEYS.indexOf(second.ruleKey) ||
+    getRuleIndex(first) - getRuleIndex(second) ||
     compareStrings(first.id, second.id)
   );
 }
