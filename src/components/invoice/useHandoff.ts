@@ -79,9 +79,12 @@ export function useHandoff(
     openingTarget,
     hasStoreFailed:
       failedTarget === 'store' && status !== 'offline' && !isNewlyInstalled,
-    openApp: () =>
-      openTarget('app', () => openInvoiceApp(store, issuer).then(onAppOpened)),
-    openStore: () => openTarget('store', openStoreOnce),
+    openApp() {
+      openTarget('app', () => openInvoiceApp(store, issuer).then(onAppOpened));
+    },
+    openStore() {
+      openTarget('store', openStoreOnce);
+    },
     restartCheck,
   };
 }

@@ -1,0 +1,58 @@
+import assert from 'node:assert/strict';
+import { click } from './preview';
+import { setUpBrowserTests } from './setUpBrowserTests';
+
+const testPage = setUpBrowserTests();
+
+testPage(
+  'goes from an event through the store to the invoicing app, and comes back',
+  { scenario: 'sample' },
+  async ({ page }) => {
+    await click(page, /^Final returns, Consumption tax/);
+    await click(page, 'Create an invoice');
+    await click(page, 'View on the App Store');
+    await click(page, 'Install and switch back');
+    await click(page, 'Registration no.');
+    await page
+      .getByLabel('Invoice registration number')
+      .fill('ｔ７０００-０１２０-５０００２');
+    await click(page, 'Save');
+    await click(page, 'Continue to the app');
+
+    const invoiceApp = page.getByRole('dialog', {
+      name: 'Stand-in invoicing app',
+    });
+    await invoiceApp.waitFor();
+    assert.deepEqual(await invoiceApp.getByRole('definition').allInnerTexts(), [
+      'サンプル株式会社',
+      'taxable',
+      'T7000012050002',
+      'kijitsu://invoice-return',
+    ]);
+
+    await click(page, 'Return: created');
+
+    await page.getByText('Invoice created').waitFor();
+    assert.equal(await page.getByRole('dialog').count(), 0);
+    assert.ok(await page.getByRole('button', { name: 'Back' }).isVisible());
+  },
+);
+
+testPage(
+  "the panel's event link closes an open sheet and shows the event",
+  { scenario: 'five-companies', width: 1000 },
+  async ({ page }) => {
+    await click(page, 'Create an invoice');
+
+    await page
+      .getByRole('group', { name: 'Send a link' })
+      .getByRole('button', { name: 'event' })
+      .click();
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await page
+      .getByRole('button', { name: 'Switch company: 株式会社つばさ設計' })
+      .waitFor();
+    assert.equal(await page.getByRole('dialog').count(), 0);
+  },
+);
