@@ -5,6 +5,8 @@ import {
 } from '../domain/simulator/parseYenAmount';
 import { getLanguage, type Translator } from './i18n';
 
+const YEN_PER_MILLION = 1_000_000;
+
 const JAPANESE_UNITS = [
   { size: YEN_PER_CHO, name: '兆' },
   { size: YEN_PER_OKU, name: '億' },
@@ -13,7 +15,7 @@ const JAPANESE_UNITS = [
 ];
 
 /** Japanese and English group digits alike. */
-export function formatDigits(value: number): string {
+function formatDigits(value: number): string {
   return value.toLocaleString('en-GB');
 }
 
@@ -23,7 +25,7 @@ export function formatYen(amount: number): string {
 }
 
 /** The exact amount in 兆, 億 and 万, for example "1億2,000万500". */
-export function formatJapaneseUnits(amount: number): string {
+function formatJapaneseUnits(amount: number): string {
   const groups = JAPANESE_UNITS.map(({ size, name }) => {
     const count = Math.floor(amount / size) % YEN_PER_MAN;
     return count > 0 ? formatDigits(count) + name : '';
@@ -31,20 +33,24 @@ export function formatJapaneseUnits(amount: number): string {
   return groups.join('') || '0';
 }
 
-/** "1,200万円" in Japanese. English puts "¥12,000,000" before it. */
-export function formatAmountEcho(t: Translator, amount: number): string {
-  return t('simulator.form.echo', {
-    yen: formatYen(amount),
-    units: formatJapaneseUnits(amount),
-  });
+/** For example "1億2,000万円". */
+export function formatJapaneseYen(amount: number): string {
+  return `${formatJapaneseUnits(amount)}円`;
 }
 
-/** The exact amount as briefly as the language writes it. */
+/** An entered amount as the language writes it: "1,200万円" or "¥12,000,000". */
+export function formatAmount(t: Translator, amount: number): string {
+  return getLanguage(t) === 'ja'
+    ? formatJapaneseYen(amount)
+    : formatYen(amount);
+}
+
+/** Shortens a round amount to "1,200万" or "¥12M". It never rounds. */
 export function formatBriefAmount(t: Translator, amount: number): string {
-  if (getLanguage(t) === 'en') {
-    return formatYen(amount);
+  if (amount < YEN_PER_MILLION || amount % YEN_PER_MAN !== 0) {
+    return formatAmount(t, amount);
   }
-  return amount > 0 && amount % YEN_PER_MAN === 0
+  return getLanguage(t) === 'ja'
     ? formatJapaneseUnits(amount)
-    : `${formatJapaneseUnits(amount)}円`;
+    : `¥${formatDigits(amount / YEN_PER_MILLION)}M`;
 }

@@ -68,6 +68,14 @@ export function isExemptInYear(data: CompanyData, year: FiscalYear): boolean {
   );
 }
 
+export function findFirstInvalidField(
+  draft: SimulationDraft,
+): AmountField | undefined {
+  return AMOUNT_FIELDS.find(
+    field => parseYenAmount(draft[field]).error !== null,
+  );
+}
+
 /** Null if an amount is invalid. The sales and purchases of an exempt company are not read. */
 export function createSimulationRequest(
   draft: SimulationDraft,

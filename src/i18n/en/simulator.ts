@@ -4,7 +4,7 @@ export const simulator = {
     taxableIncome: {
       label: 'Taxable income',
       shortLabel: 'Income',
-      help: 'Roughly your profit before tax. For a loss, enter 0.',
+      help: 'Roughly pre-tax profit. For a loss, enter 0.',
     },
     sales: {
       label: 'Taxable sales',
@@ -44,7 +44,6 @@ export const simulator = {
   form: {
     amountSection: "The year's figures",
     year: 'Fiscal year',
-    echo: '{{yen}} ({{units}}円)',
     exempt:
       "The company is exempt from consumption tax in this year, so sales and purchases aren't needed.",
     submit: 'Estimate my taxes',

@@ -31,7 +31,7 @@ export const simulator = {
     upTo10m: '1,000万円以下',
     over10m: '1,000万円超 1億円以下',
     over10mQuestion: '資本金が1,000万円を超える',
-    over10mHelp: '均等割が変わります。ちょうど1,000万円ならオフです。',
+    over10mHelp: 'ちょうど1,000万円の場合はオフにします。',
   },
   taxIncluded: {
     label: '税込の金額で入力する',
@@ -43,7 +43,6 @@ export const simulator = {
   form: {
     amountSection: 'この年度の見込み',
     year: '事業年度',
-    echo: '{{units}}円',
     exempt: 'この年度は免税事業者のため、売上と仕入の入力は不要です。',
     submit: '試算する',
   },
@@ -80,7 +79,7 @@ export const simulator = {
     refundAmount: '還付 {{amount}}',
     exempt: '免税',
     exemptTitle: '消費税',
-    exemptMessage: '免税事業者のため、消費税の納付も還付もありません。',
+    exemptMessage: '免税事業者のため、納付も還付もありません。',
     excludedLevies: '付加価値割・資本割',
     notIncluded: '含まれません',
     lowerBound:
@@ -99,7 +98,8 @@ export const simulator = {
     deleted: '試算を削除しました',
     deleteTitle: 'この試算を削除しますか？',
     deleteMessage: '削除すると元に戻せません。',
-    deleteFreeMessage: '削除すると元に戻せません。無料試算の回数も戻りません。',
+    deleteFreeMessage:
+      '削除した試算は元に戻せません。また、削除しても無料試算の回数は戻りません。',
   },
   groups: {
     corporate: { title: '法人税等', legend: '法人税等' },

@@ -1,6 +1,11 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, TextInput } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputInstance,
+} from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Field } from '../../components/forms/Field';
 import { useInputStyles } from '../../components/forms/inputStyles';
@@ -9,13 +14,15 @@ import { fontFamilies, textSizes } from '../../constants/theme';
 import { parseYenAmount } from '../../domain/simulator/parseYenAmount';
 import type { AmountField } from '../../domain/simulator/simulationDraft';
 import { useColors } from '../../hooks/useTheme';
-import { formatAmountEcho } from '../../i18n/yenText';
+import { getLanguage } from '../../i18n/i18n';
+import { formatAmount, formatJapaneseYen } from '../../i18n/yenText';
 
 // Both have a comma key, which the number pad lacks.
 const KEYBOARD_TYPE =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface AmountInputProps {
+  ref: Ref<TextInputInstance>;
   field: AmountField;
   value: string;
   /** After a submit, an empty field is an error too. */
@@ -25,6 +32,7 @@ interface AmountInputProps {
 
 /** A yen amount, echoed in 万円 and 億円 so that a missing zero is seen. */
 export function AmountInput({
+  ref,
   field,
   value,
   isSubmitted,
@@ -51,7 +59,7 @@ export function AmountInput({
             isBold
             style={styles.echo}
           >
-            {formatAmountEcho(t, amount)}
+            {formatAmount(t, amount)}
           </AppText>
         )
       }
@@ -67,6 +75,7 @@ export function AmountInput({
           ¥
         </AppText>
         <TextInput
+          ref={ref}
           aria-label={label}
           value={value}
           keyboardType={KEYBOARD_TYPE}
@@ -78,12 +87,18 @@ export function AmountInput({
           style={[styles.input, { color: colors.text }]}
         />
       </Row>
+      {amount !== null && amount > 0 && getLanguage(t) === 'en' && (
+        <AppText size="secondary" color="primary" style={styles.units}>
+          {formatJapaneseYen(amount)}
+        </AppText>
+      )}
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
   echo: { maxWidth: '62%', textAlign: 'right' },
+  units: { textAlign: 'right' },
   input: {
     flex: 1,
     alignSelf: 'stretch',

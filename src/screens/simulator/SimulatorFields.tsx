@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInputInstance } from 'react-native';
 import { Card } from '../../components/Card';
 import { SegmentedField } from '../../components/forms/SegmentedControl';
 import { SwitchField } from '../../components/forms/SwitchField';
@@ -16,6 +16,7 @@ interface SimulatorFieldsProps {
   draft: SimulationDraft;
   isExempt: boolean;
   isSubmitted: boolean;
+  onInputRef: (field: AmountField, input: TextInputInstance | null) => void;
   onChange: (changes: Partial<SimulationDraft>) => void;
 }
 
@@ -23,11 +24,13 @@ export function SimulatorFields({
   draft,
   isExempt,
   isSubmitted,
+  onInputRef,
   onChange,
 }: SimulatorFieldsProps) {
   const { t } = useTranslation();
   const renderAmountInput = (field: AmountField) => (
     <AmountInput
+      ref={input => onInputRef(field, input)}
       field={field}
       value={draft[field]}
       isSubmitted={isSubmitted}

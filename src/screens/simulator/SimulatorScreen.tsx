@@ -1,18 +1,28 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollViewInstance } from 'react-native';
+import {
+  Keyboard,
+  StyleSheet,
+  View,
+  type ScrollViewInstance,
+  type TextInputInstance,
+} from 'react-native';
 import { Button } from '../../components/Button';
 import { CompanyStrip } from '../../components/company/CompanyStrip';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { RequestDetails } from '../../components/simulator/RequestDetails';
 import { TopBar } from '../../components/TopBar';
+import { GUTTER } from '../../constants/theme';
 import type { CompanyData } from '../../domain/company/companyData';
 import {
   createSimulationRequest,
   EMPTY_DRAFT,
+  findFirstInvalidField,
   getDraftYear,
   isExemptInYear,
+  type AmountField,
   type SimulationDraft,
 } from '../../domain/simulator/simulationDraft';
 import { listSimulationYears } from '../../domain/simulator/simulationYears';
@@ -22,7 +32,6 @@ import type { SimulatorScreenProps } from '../../navigation/simulatorRoutes';
 import { selectCompanyData } from '../../store/selectors';
 import { AllowanceNotice } from './AllowanceNotice';
 import { RecentRuns } from './RecentRuns';
-import { RequestDetails } from './RequestDetails';
 import { SimulationYearStrip } from './SimulationYearStrip';
 import { SimulatorFields } from './SimulatorFields';
 import { useAllowance, useRenewalYear } from './useAllowance';
@@ -43,6 +52,7 @@ function SimulatorForm({
     state => state.data.companies.length > 1,
   );
   const scrollView = useRef<ScrollViewInstance>(null);
+  const inputs = useRef(new Map<AmountField, TextInputInstance | null>());
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -65,14 +75,17 @@ function SimulatorForm({
   }, [incomingDraft]);
 
   function submitForm() {
-    Keyboard.dismiss();
+    const invalidField = request ? undefined : findFirstInvalidField(draft);
     setIsSubmitted(request === null);
+    if (invalidField && allowance !== 'used') {
+      // The platform scrolls the focused input, and so its error, into view.
+      inputs.current.get(invalidField)?.focus();
+      return;
+    }
+    Keyboard.dismiss();
     if (request === null) {
-      scrollView.current?.scrollTo({ y: 0, animated: false });
-      if (allowance === 'used') {
-        // Correcting the amounts would only lead to the Paywall.
-        openPaywall('simulator');
-      }
+      // With the free run used, correcting the amounts would only lead here.
+      openPaywall('simulator');
     } else if (allowance === 'available') {
       setIsConfirming(true);
     } else {
@@ -83,24 +96,16 @@ function SimulatorForm({
   return (
     <Screen
       header={
-        <>
-          <TopBar
-            title={t('simulator.title')}
-            actions={
-              <IconButton
-                icon="history"
-                label={t('simulator.history.title')}
-                onPress={openHistory}
-              />
-            }
-          />
-          {hasOtherCompanies && <CompanyStrip company={companyData.company} />}
-          <SimulationYearStrip
-            years={listSimulationYears(companyData)}
-            selectedYear={year}
-            onChange={({ endDate }) => changeDraft({ fiscalYearEnd: endDate })}
-          />
-        </>
+        <TopBar
+          title={t('simulator.title')}
+          actions={
+            <IconButton
+              icon="history"
+              label={t('simulator.history.title')}
+              onPress={openHistory}
+            />
+          }
+        />
       }
       footer={
         <Button
@@ -111,15 +116,25 @@ function SimulatorForm({
         />
       }
     >
-      <ScrollContent ref={scrollView}>
-        <AllowanceNotice onOpenRun={openRun} />
-        <SimulatorFields
-          draft={draft}
-          isExempt={isExemptInYear(companyData, year)}
-          isSubmitted={isSubmitted}
-          onChange={changeDraft}
+      <ScrollContent ref={scrollView} isEdgeToEdge>
+        {/* The strips scroll away, which leaves a small phone room above the keyboard. */}
+        {hasOtherCompanies && <CompanyStrip company={companyData.company} />}
+        <SimulationYearStrip
+          years={listSimulationYears(companyData)}
+          selectedYear={year}
+          onChange={({ endDate }) => changeDraft({ fiscalYearEnd: endDate })}
         />
-        <RecentRuns onOpenRun={openRun} onOpenHistory={openHistory} />
+        <View style={styles.content}>
+          <AllowanceNotice onOpenRun={openRun} />
+          <SimulatorFields
+            draft={draft}
+            isExempt={isExemptInYear(companyData, year)}
+            isSubmitted={isSubmitted}
+            onInputRef={(field, input) => inputs.current.set(field, input)}
+            onChange={changeDraft}
+          />
+          <RecentRuns onOpenRun={openRun} onOpenHistory={openHistory} />
+        </View>
       </ScrollContent>
       {isConfirming && request && (
         <ConfirmSheet
@@ -148,3 +163,7 @@ export function SimulatorScreen(props: SimulatorProps) {
     <SimulatorForm {...props} companyData={companyData} />
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 16, paddingHorizontal: GUTTER, paddingTop: GUTTER },
+});

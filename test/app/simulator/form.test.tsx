@@ -13,7 +13,8 @@ test('a typed amount is echoed in 万円 and 億円, and is not rewritten', asyn
 
   await typeText('Taxable sales', '１２０，０００，０００円');
 
-  expect(screen.getByText('¥120,000,000 (1億2,000万円)')).toBeOnTheScreen();
+  expect(screen.getByText('¥120,000,000')).toBeOnTheScreen();
+  expect(screen.getByText('1億2,000万円')).toBeOnTheScreen();
   expect(
     screen.getByDisplayValue('１２０，０００，０００円'),
   ).toBeOnTheScreen();

@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
 import type { SimulationRequest } from '../../domain/simulator/simulationDraft';
 import { useAppState } from '../../hooks/useAppStore';
 import {
@@ -8,8 +6,10 @@ import {
   formatRunYear,
   listEnteredFields,
 } from '../../i18n/simulatorText';
-import { formatAmountEcho } from '../../i18n/yenText';
+import { formatAmount } from '../../i18n/yenText';
 import { findCompanyData } from '../../store/appData';
+import { Card } from '../Card';
+import { DetailRow } from '../DetailRow';
 
 /** Every input of a run, before it is made or afterwards. */
 export function RequestDetails({ request }: { request: SimulationRequest }) {
@@ -31,7 +31,7 @@ export function RequestDetails({ request }: { request: SimulationRequest }) {
           label={t(`simulator.amounts.${field}.label`)}
           isBold
         >
-          {formatAmountEcho(t, request[field])}
+          {formatAmount(t, request[field])}
         </DetailRow>
       ))}
       {request.consumptionStatus === 'taxable' && (
