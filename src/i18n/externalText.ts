@@ -1,10 +1,11 @@
 import type { CompanyData } from '../domain/company/companyData';
 import type { IsoDate } from '../domain/dates/isoDate';
 import { findProcedure } from '../domain/events/eventQueries';
+import type { Timing } from '../domain/events/eventTiming';
 import type { TaxEvent } from '../domain/events/taxEvent';
 import { RULES } from '../domain/rules/rules';
 import { formatDate, type DateStyle } from './dateText';
-import { getEventTitle, getPeriodText } from './eventText';
+import { getCountdownText, getEventTitle, getPeriodText } from './eventText';
 import type { Translator } from './i18n';
 
 /**
@@ -46,6 +47,21 @@ export class ExternalText {
     }
     return this.getCached(`fullTitle ${event.ruleKey} ${event.period}`, () =>
       this.joinParts(this.getTitle(event), getPeriodText(this.t, event)),
+    );
+  }
+
+  getCountdown(timing: Timing): string {
+    return this.getCached(
+      `countdown ${timing.state} ${timing.daysRemaining}`,
+      () => getCountdownText(this.t, timing),
+    );
+  }
+
+  /** The distinct names of the companies of `events`. */
+  listCompanyNames(events: TaxEvent[]): string {
+    const names = new Set(events.map(event => this.getCompanyName(event)));
+    return [...names].join(
+      this.getCached('listSeparator', () => this.t('reminders.listSeparator')),
     );
   }
 

@@ -4,7 +4,6 @@ import { groupEvents } from '../domain/events/eventQueries';
 import { getDateTiming } from '../domain/events/eventTiming';
 import type { TaxEvent } from '../domain/events/taxEvent';
 import type { ReminderTime } from '../domain/reminders/reminderTimes';
-import { getCountdownText } from './eventText';
 import type { ExternalText } from './externalText';
 
 export interface NotificationText {
@@ -20,19 +19,8 @@ function describeDueDate(
 ): string {
   return text.t('reminders.notification.due', {
     date: text.formatDate(due, 'short'),
-    countdown: getCountdownText(text.t, getDateTiming(due, fireDate)),
+    countdown: text.getCountdown(getDateTiming(due, fireDate)),
   });
-}
-
-function joinDistinct(text: ExternalText, values: string[]): string {
-  return [...new Set(values)].join(text.t('reminders.listSeparator'));
-}
-
-function listCompanyNames(text: ExternalText, events: TaxEvent[]): string {
-  return joinDistinct(
-    text,
-    events.map(event => text.getCompanyName(event)),
-  );
 }
 
 /** Each due date on a line, followed by a line for each title that is due then. */
@@ -50,7 +38,7 @@ function listDeadlineLines(
     for (const [title, titleEvents] of eventsByTitle) {
       lines.push(
         hasSeveralCompanies
-          ? text.joinParts(title, listCompanyNames(text, titleEvents))
+          ? text.joinParts(title, text.listCompanyNames(titleEvents))
           : title,
       );
     }
@@ -77,7 +65,7 @@ export function createNotificationText(
   return {
     title: text.t('reminders.notification.summary', {
       eventCount: events.length,
-      companies: listCompanyNames(text, events),
+      companies: text.listCompanyNames(events),
     }),
     body: listDeadlineLines(text, events, fireDate).join('\n'),
   };

@@ -3,7 +3,6 @@ import { getTiming, type TimingState } from '../domain/events/eventTiming';
 import type { TaxEvent } from '../domain/events/taxEvent';
 import { createEventUrl } from '../domain/links/appLinks';
 import type { WidgetEvent, WidgetTone } from '../domain/widget/widgetData';
-import { getCountdownText } from './eventText';
 import type { ExternalText } from './externalText';
 
 const TONES: Partial<Record<TimingState, WidgetTone>> = {
@@ -30,7 +29,7 @@ export function createWidgetEvent(
   date: IsoDate,
 ): WidgetEvent {
   const timing = getTiming(event, date);
-  const countdown = getCountdownText(text.t, timing);
+  const countdown = text.getCountdown(timing);
   return {
     title: text.getTitle(event),
     company: text.getCompanyName(event),

@@ -106,9 +106,10 @@ export const shots: Shot[] = [
       );
       await pressCalendarSwitch(app);
       for (let entryIndex = 0; entryIndex < 24; entryIndex++) {
-        await app.page.evaluate(() =>
-          window.previewServices.calendar.faults.completeHungCalls(),
-        );
+        await app.page.evaluate(() => {
+          window.previewServices.clock.advanceBy(1000);
+          window.previewServices.calendar.faults.completeHungCalls();
+        });
       }
     },
   },

@@ -48,11 +48,13 @@ export function OffsetChips({
             label={
               offsetDays === 1
                 ? t('reminders.dayBefore')
-                : t('reminders.offset', { count: offsetDays })
+                : t('reminders.offset', { days: offsetDays })
             }
             isSelected={isAvailable && isOn}
             isDisabled={!isAvailable}
-            onPress={() => toggleOffset(offsetDays)}
+            onPress={() => {
+              toggleOffset(offsetDays);
+            }}
           />
         );
       })}

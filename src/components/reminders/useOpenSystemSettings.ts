@@ -8,12 +8,10 @@ export function useOpenSystemSettings(): () => void {
   const { linkOpener } = useServices();
   const showToast = useToast();
   return () =>
-    linkOpener
-      .openSystemSettings()
-      .catch(() =>
-        showToast({
-          tone: 'error',
-          message: t('reminders.openSettingsFailed'),
-        }),
-      );
+    linkOpener.openSystemSettings().catch(() =>
+      showToast({
+        tone: 'error',
+        message: t('reminders.openSettingsFailed'),
+      }),
+    );
 }

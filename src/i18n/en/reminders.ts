@@ -1,14 +1,13 @@
 export const reminders = {
   title: 'Reminders',
-  defaultsHint: 'For every deadline',
-  offset_one: '{{count}} day',
-  offset_other: '{{count}} days',
-  dayBefore: 'Day before',
+  defaultsHint: 'Days before each deadline',
+  offset: 'D-{{days}}',
+  dayBefore: 'D-1',
   time: '{{hour}}:00',
-  timeHint: 'At {{hour}}:00',
+  timeHint: 'Days before, at {{hour}}:00',
   hour: {
     title: 'Reminder time',
-    note: "Reminders arrive on the hour, in this phone's time zone",
+    note: "Whole hours only, in this phone's time zone",
   },
   unlock: 'Get reminders with Pro',
   none: {

@@ -9,11 +9,11 @@ export const widget = {
   guide: {
     title: 'Home screen widget',
     subtitle: 'See the days remaining at a glance',
-    sizes: 'Small shows the next deadline; medium shows three',
+    sizes: 'Small shows one deadline, medium three',
     steps: {
       ios: [
         'Touch and hold an empty part of the Home Screen.',
-        'Tap Edit, then Add Widget (or tap +).',
+        'Tap Edit, then Add Widget. On an older iPhone, tap the + button.',
         'Find Kijitsu, choose a size and add it.',
       ],
       android: [

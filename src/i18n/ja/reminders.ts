@@ -1,7 +1,7 @@
 export const reminders = {
   title: 'リマインダー',
   defaultsHint: 'すべての期限に適用',
-  offset_other: '{{count}}日前',
+  offset: '{{days}}日前',
   dayBefore: '前日',
   time: '{{hour}}:00',
   timeHint: '{{hour}}:00に通知',
@@ -46,7 +46,7 @@ export const reminders = {
     title: 'カレンダーに同期',
     destination: {
       ios: '専用のカレンダー「キジツ」に書き込みます。iCloudに保存される場合があります',
-      android: '端末内の専用カレンダー「キジツ」に書き込みます',
+      android: '端末の専用カレンダー「キジツ」に保存',
     },
     progress: '期限を書き込んでいます（{{doneCount}}/{{totalCount}}件）',
     confirm: {

@@ -9,6 +9,9 @@ export const DEVICE_TIMEOUT_MS = 10_000;
 /** A permission prompt waits for the user's answer. */
 export const PROMPT_TIMEOUT_MS = 120_000;
 
+/** Limits how often progress is published, and thus rendered. */
+export const PROGRESS_INTERVAL_MS = 200;
+
 export type Outcome = 'succeeded' | 'permissionDenied' | 'timedOut' | 'failed';
 
 export interface ReconcilerStatus {
@@ -59,6 +62,7 @@ export function createReconciler(
   }));
   let lastRun: Promise<Outcome> = Promise.resolve('succeeded');
   let isRunQueued = false;
+  let lastProgressTime = 0;
 
   /** A call that completes after its timeout can undo a run that has succeeded since. */
   async function repeatSucceededRun(): Promise<void> {
@@ -77,11 +81,16 @@ export function createReconciler(
   }
 
   function reportProgress(progress: Progress): void {
-    status.setState({ progress });
+    const time = clock.getNow().getTime();
+    if (time - lastProgressTime >= PROGRESS_INTERVAL_MS) {
+      lastProgressTime = time;
+      status.setState({ progress });
+    }
   }
 
   async function startRun(): Promise<Outcome> {
     isRunQueued = false;
+    lastProgressTime = 0;
     const outcome = await getOutcome(
       applyDifference({ callDevice, reportProgress }),
     );

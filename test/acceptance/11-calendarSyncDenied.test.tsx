@@ -1,0 +1,18 @@
+import { screen } from '@testing-library/react-native';
+import { renderProApp } from '../reconcilerSetup';
+import { press, readSavedData } from '../renderApp';
+
+const name = /^Sync to calendar/;
+
+test('acceptance 11: with calendar permission denied, the switch returns to off and a toast says why', async () => {
+  const services = await renderProApp();
+  services.calendar.permissionState = 'denied';
+  await press('Settings');
+
+  await press(name, 'switch');
+  await press('Start syncing');
+
+  expect(screen.getByRole('switch', { name })).not.toBeChecked();
+  expect(screen.getByText(/^Sync needs full calendar/)).toBeOnTheScreen();
+  expect((await readSavedData(services)).settings.calendarSync).toBe(false);
+});
