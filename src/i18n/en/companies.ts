@@ -14,8 +14,8 @@ export const companies = {
   deletion: {
     title: 'Delete {{name}}?',
     message:
-      "Its deadlines, reminders and calendar entries are deleted, along with the records below. This can't be undone.",
-    doneEvents: 'Deadlines marked as done',
+      "Its deadlines, reminders, calendar entries and earlier tax estimates are deleted, along with the records below. This can't be undone.",
+    doneEvents: 'Done deadlines',
     memos: 'Memos',
     procedures: 'Procedures',
     lastCompany: 'This is your only company, so the app goes back to set-up.',

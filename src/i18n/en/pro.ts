@@ -42,11 +42,11 @@ export const pro = {
   benefits: {
     companies: {
       title: 'Up to five companies',
-      subtitle: 'Switch between them or see them together',
+      subtitle: 'One at a time or all together',
     },
     reminders: {
       title: 'Reminders',
-      subtitle: '30, 14, 7 and 3 days ahead, and the day before',
+      subtitle: '30, 14, 7, 3 and 1 day before',
     },
     checklist: {
       title: 'Checklists and export',

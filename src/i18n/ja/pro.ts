@@ -4,7 +4,7 @@ export const pro = {
   headlines: {
     general: {
       title: 'どの期限も、\n余裕をもって。',
-      subtitle: 'リマインダーもチェックリストも、5社まで',
+      subtitle: '通知、チェックリスト、5社までの管理',
     },
     companies: {
       title: '2社目の期限も、\nまとめて管理。',

@@ -52,7 +52,7 @@ export function PurchasePanel() {
   function getButtonProps(): ButtonProps {
     if (activity || productState.status === 'loading') {
       const label = t(`pro.${activity ?? 'loadingPrice'}`);
-      return { label, isBusy: true, onPress: startPurchase };
+      return { label, isBusy: true, onPress: () => {} };
     }
     if (productState.status === 'unavailable') {
       return { label: t('common.retry'), onPress: retryProduct };

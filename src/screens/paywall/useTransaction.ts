@@ -16,19 +16,21 @@ export function useTransaction() {
   const [activity, setActivity] = useState<Activity | null>(null);
   const [noticeKey, setNoticeKey] = useState<NoticeKey | null>(null);
 
-  async function runTransaction(
+  function startTransaction(
     nextActivity: Activity,
-    transaction: () => Promise<NoticeKey | null>,
-  ): Promise<void> {
+    runTransaction: () => Promise<NoticeKey | null>,
+  ): void {
     if (isRunning.current) {
       return;
     }
     isRunning.current = true;
     setActivity(nextActivity);
     setNoticeKey(null);
-    setNoticeKey(await transaction());
-    setActivity(null);
-    isRunning.current = false;
+    runTransaction().then(resultNoticeKey => {
+      isRunning.current = false;
+      setActivity(null);
+      setNoticeKey(resultNoticeKey);
+    });
   }
 
   return {
@@ -36,12 +38,12 @@ export function useTransaction() {
     noticeKey,
     clearNotice: () => setNoticeKey(null),
     startPurchase: () =>
-      runTransaction(
+      startTransaction(
         'purchasing',
         async () => PURCHASE_NOTICES[await purchasePro(store)],
       ),
     startRestore: () =>
-      runTransaction(
+      startTransaction(
         'restoring',
         async () => RESTORE_NOTICES[await restorePro(store)],
       ),

@@ -1,0 +1,197 @@
+import { screen } from '@testing-library/react-native';
+import { RECONCILE_DELAY_MS } from '../../../src/store/reconcilers/startReconcilers';
+import type { FakeServices } from '../../fakes/createFakeServices';
+import {
+  advanceClock,
+  createTestServices,
+  launchApp,
+  press,
+  readSavedData,
+  renderApp,
+  restartApp,
+  runAndFlush,
+} from '../../renderApp';
+import {
+  buildCompanies,
+  BUY_LABEL,
+  queryPaywall,
+  readIsPro,
+  selectCompany,
+  setSubscribed,
+} from './billingFlows';
+
+const EXPIRY_TITLE = 'Pro has ended, so reminders have stopped';
+
+function renderProApp() {
+  return renderApp({ isPro: true, companies: buildCompanies(2) });
+}
+
+async function renderExpiredApp() {
+  const services = await renderProApp();
+  await setSubscribed(services, false);
+  return services;
+}
+
+async function markFirstEventDone() {
+  const [checkbox] = screen.getAllByRole('checkbox');
+  await press(checkbox?.props.accessibilityLabel, 'checkbox');
+}
+
+test('a subscription from an earlier install is granted at launch', async () => {
+  const services = await createTestServices({ companies: buildCompanies(1) });
+  services.billing.isSubscribed = true;
+
+  await launchApp(services);
+
+  expect(await readIsPro(services)).toBe(true);
+});
+
+test('a purchase made while the app was closed is finished at launch', async () => {
+  const services = await createTestServices({ companies: buildCompanies(1) });
+  await services.billing.completePurchase();
+
+  await launchApp(services);
+
+  expect(services.billing.transactions).toEqual([{ isFinished: true }]);
+});
+
+test.each(['fail', 'hang'] as const)(
+  'a store with mode=%s leaves the stored entitlement in force',
+  async mode => {
+    const services = await renderProApp();
+    services.billing.isSubscribed = false;
+    services.billing.faults.setMode(mode);
+
+    await restartApp(services);
+
+    expect(await readIsPro(services)).toBe(true);
+  },
+);
+
+test('a user who never had Pro sees no expiry notice', async () => {
+  await renderApp({ companies: buildCompanies(1) });
+
+  expect(screen.queryByText(EXPIRY_TITLE)).toBeNull();
+});
+
+describe('an expiry', () => {
+  test('is announced on Home', async () => {
+    await renderExpiredApp();
+
+    expect(screen.getByText(EXPIRY_TITLE)).toBeOnTheScreen();
+  });
+
+  test('is not announced again after dismissal', async () => {
+    const services = await renderExpiredApp();
+
+    await press('Dismiss');
+    await restartApp(services);
+
+    expect(screen.queryByText(EXPIRY_TITLE)).toBeNull();
+  });
+
+  test('loses no record', async () => {
+    const services = await renderProApp();
+    const { companies } = await readSavedData(services);
+
+    await setSubscribed(services, false);
+
+    expect((await readSavedData(services)).companies).toEqual(companies);
+  });
+
+  test('leaves the oldest company editable', async () => {
+    await renderExpiredApp();
+
+    await markFirstEventDone();
+
+    expect(screen.getByText('Marked as done')).toBeOnTheScreen();
+  });
+
+  test('explains why another company is read-only', async () => {
+    await renderExpiredApp();
+
+    await selectCompany('Company 2');
+
+    expect(screen.getByText(/edits only your first company/)).toBeOnTheScreen();
+  });
+
+  test('opens the Paywall on an edit to another company', async () => {
+    await renderExpiredApp();
+    await selectCompany('Company 2');
+
+    await markFirstEventDone();
+
+    expect(queryPaywall()).toBeOnTheScreen();
+  });
+});
+
+describe('a renewal', () => {
+  test('from the notice clears the notice', async () => {
+    await renderExpiredApp();
+
+    await press('Renew Pro');
+    await press(BUY_LABEL);
+
+    expect(screen.getByText('Upcoming')).toBeOnTheScreen();
+    expect(screen.queryByText(EXPIRY_TITLE)).toBeNull();
+  });
+
+  test('outside the app makes every company editable', async () => {
+    const services = await renderExpiredApp();
+    await selectCompany('Company 2');
+
+    await runAndFlush(() => services.billing.completePurchase());
+    await markFirstEventDone();
+
+    expect(screen.getByText('Marked as done')).toBeOnTheScreen();
+  });
+});
+
+describe('reminders and calendar entries', () => {
+  async function renderSyncedApp() {
+    const services = await createTestServices({
+      isPro: true,
+      companies: buildCompanies(2),
+      settings: { calendarSync: true },
+    });
+    services.reminders.permissionState = 'granted';
+    services.calendar.permissionState = 'granted';
+    await launchApp(services);
+    await advanceClock(services, RECONCILE_DELAY_MS);
+    return services;
+  }
+
+  async function reconcileWith(services: FakeServices, isSubscribed: boolean) {
+    await setSubscribed(services, isSubscribed);
+    await advanceClock(services, RECONCILE_DELAY_MS);
+  }
+
+  function countDeviceItems({ reminders, calendar }: FakeServices) {
+    return {
+      notificationCount: reminders.getPendingNotifications().length,
+      entryCount: calendar.getEntries().length,
+    };
+  }
+
+  test('are removed on expiry', async () => {
+    const services = await renderSyncedApp();
+
+    await reconcileWith(services, false);
+
+    expect(countDeviceItems(services)).toEqual({
+      notificationCount: 0,
+      entryCount: 0,
+    });
+  });
+
+  test('return on renewal', async () => {
+    const services = await renderSyncedApp();
+    const expectedCounts = countDeviceItems(services);
+    expect(Object.values(expectedCounts)).not.toContain(0);
+    await reconcileWith(services, false);
+
+    await reconcileWith(services, true);
+
+    expect(countDeviceItems(services)).toEqual(expectedCounts);
+  });
+});
