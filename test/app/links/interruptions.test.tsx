@@ -110,3 +110,15 @@ test('a memo that is being typed is saved when a link replaces its screen', asyn
   const { companies } = await readSavedData(services);
   expect(companies[0]?.events.map(({ memo }) => memo)).toContain('Receipt 42');
 });
+
+test("the simulator's input outlives a link", async () => {
+  const services = await renderApp(TWO_COMPANIES);
+  await press('Simulator', 'tab');
+  await typeText('Taxable income', '123');
+
+  await sendUrl(services, EVENT_URL);
+  await press('Back');
+  await press('Simulator', 'tab');
+
+  expect(screen.getByLabelText('Taxable income')).toHaveDisplayValue('123');
+});
