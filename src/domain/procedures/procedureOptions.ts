@@ -54,6 +54,17 @@ function isFirstHire(
   );
 }
 
+/** Whether the profile denies that a hire on `date` is the first, by having employees before it. */
+export function contradictsFirstHire(
+  records: ProcedureRecords,
+  date: IsoDate,
+): boolean {
+  return (
+    !isFirstHire(records, date) &&
+    getProfileAt(records.company, addDays(date, -1)).hasEmployees
+  );
+}
+
 /** The options that the profile on `date` suggests. `records` must exclude the procedure itself. */
 export function getDefaultOptions(
   records: ProcedureRecords,

@@ -193,6 +193,8 @@ export const procedures = {
       title: 'Questions about employees',
       hint: 'Skipped, as the company has no employees on this date',
     },
+    hadEmployees:
+      'The company’s settings say that it had employees before this date. If it did not, correct them to “Directors only” first, so that no labour insurance renewal is listed too early.',
     errors: {
       titleRequired: 'Enter a title',
       required: 'Choose a date for this',
@@ -233,7 +235,7 @@ export const procedures = {
     edit: 'Edit procedure',
     delete: 'Delete this procedure',
     allDone: 'Everything for this procedure is done.',
-    lateTitle: 'What to do now: {{title}}',
+    lateNote: '{{title}}: {{note}}',
     mismatch: {
       title: 'The company’s settings do not match',
       message:

@@ -2,7 +2,7 @@ export const procedures = {
   choose: { title: '何がありましたか？', hint: '必要な届出と期限を作ります' },
   groups: { leave: '産休・育休', other: 'その他' },
   scopeNotes: {
-    directors: '役員のみの会社のため、従業員だけの育休と労災は表示していません',
+    directors: '役員のみの会社のため、育休と労災は表示していません',
     nobodyTitle: '給与を払っていない会社です',
     nobody:
       '社会保険や労働保険の届出は、役員報酬か給与を払い始めてから必要になります。「給与の支払開始」か「入社」を記録すると、ほかの手続きも選べます。',
@@ -31,8 +31,7 @@ export const procedures = {
       hint: '従業員や役員が辞めるとき',
       recordTitle: '退職を記録',
       dateLabel: '退職日',
-      dateHelp:
-        '最終出社日ではなく、有給休暇の消化も含めて在籍する最後の日です',
+      dateHelp: '最終出社日ではなく、有休消化も含めた在籍最終日です',
     },
     payroll_start: {
       name: '給与の支払開始',
@@ -184,6 +183,8 @@ export const procedures = {
       title: '従業員についての質問',
       hint: 'この日は従業員がいない設定のため、省いています',
     },
+    hadEmployees:
+      '会社の設定では、この日より前から従業員がいます。違う場合は、会社の設定を「役員のみ」に訂正してから記録すると、不要な年度更新が表示されません。',
     errors: {
       titleRequired: 'タイトルを入力してください',
       required: '日付を選んでください',
@@ -200,10 +201,9 @@ export const procedures = {
   filings: {
     title: '必要な届出',
     customTitle: '追加する期限',
-    needsDate: '日付を選ぶと、提出先と期限がここに表示されます',
+    needsDate: '日付を選ぶと、期限がここに並びます',
     none: 'この内容では、必要な届出はありません。当てはまる保険があれば、オンにしてください。',
-    includesPayrollStart:
-      '初めて給与を払うため、「給与の支払開始」も一緒に記録します',
+    includesPayrollStart: '初めての給与のため「給与の支払開始」も記録します',
   },
   profileChange: {
     label: '会社の設定も合わせる',
@@ -222,7 +222,7 @@ export const procedures = {
     edit: '手続きを編集',
     delete: 'この手続きを削除',
     allDone: 'この手続きの期限は、すべて完了しました。',
-    lateTitle: 'いまできること：{{title}}',
+    lateNote: '{{title}}：{{note}}',
     mismatch: {
       title: '会社の設定と合っていません',
       message:

@@ -27,10 +27,13 @@ export function DeleteProcedureSheet({
   const navigation = useNavigation();
   const showToast = useToast();
   const { submitAction, isSubmitting } = useSubmitAction();
-  const [updatesProfile, setUpdatesProfile] = useState(true);
   const plan = planDeletion(companyData, procedure.id);
   const deletedEvents = companyData.events.filter(event =>
     plan.removed.some(({ id }) => id === event.procedureId),
+  );
+  // A done filing shows that the procedure really happened, so its profile change stays by default.
+  const [updatesProfile, setUpdatesProfile] = useState(
+    deletedEvents.every(event => event.status === 'open'),
   );
 
   function confirmDeletion() {

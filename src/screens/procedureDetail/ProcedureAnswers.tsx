@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { listQuestions } from '../../components/procedures/procedureForms';
+import { Fill, Row } from '../../components/Row';
 import { Section } from '../../components/SectionTitle';
 import type { Procedure } from '../../domain/procedures/procedure';
 import type { ProcedureOptions } from '../../domain/procedures/procedureOptions';
@@ -32,14 +35,18 @@ export function ProcedureAnswers({ procedure }: { procedure: Procedure }) {
           </DetailRow>
         )}
         {listQuestions(procedure.type, options).map(({ field, textKey }) => (
-          <DetailRow
-            key={field}
-            label={t(`procedures.questions.${textKey}.label`)}
-          >
-            {t(options[field] ? 'common.yes' : 'common.no')}
-          </DetailRow>
+          <Row key={field} gap={16} style={styles.answer}>
+            <Fill>
+              <AppText color="textSecondary">
+                {t(`procedures.questions.${textKey}.label`)}
+              </AppText>
+            </Fill>
+            <AppText>{t(options[field] ? 'common.yes' : 'common.no')}</AppText>
+          </Row>
         ))}
       </Card>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ answer: { paddingVertical: 10 } });

@@ -43,10 +43,11 @@ export function ProcedureNotices({
             <Notice
               key={event.id}
               tone={timing.state === 'overdue' ? 'danger' : 'info'}
-              title={t('procedures.detail.lateTitle', {
+              title={t('detail.whatToDoNow')}
+              message={t('procedures.detail.lateNote', {
                 title: getEventTitle(t, event, procedure),
+                note: t(`rules.${event.ruleKey}.lateNote`),
               })}
-              message={t(`rules.${event.ruleKey}.lateNote`)}
             />
           )
         );

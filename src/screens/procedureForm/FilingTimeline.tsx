@@ -136,7 +136,7 @@ export function FilingTimeline({ form }: { form: ProcedureForm }) {
 
 const useStyles = createThemedStyles(colors => ({
   row: { alignItems: 'stretch' },
-  date: { width: '28%', maxWidth: 120 },
+  date: { width: 84 },
   rail: { alignItems: 'center', gap: 4, paddingTop: 6 },
   line: { flex: 1, width: 2, backgroundColor: colors.tintBorder },
   body: { gap: 2, paddingBottom: 10 },

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Disclosure } from '../../components/Disclosure';
 import { SwitchField } from '../../components/forms/SwitchField';
+import { Notice } from '../../components/Notice';
 import {
   listQuestions,
   type Question,
@@ -42,6 +43,9 @@ export function OptionSwitches({ form }: { form: ProcedureForm }) {
       {questions
         .filter(question => !foldedQuestions.includes(question))
         .map(renderSwitch)}
+      {form.isFirstHireContradicted && (
+        <Notice message={t('procedures.form.hadEmployees')} />
+      )}
       {foldedQuestions.length > 0 && (
         <Disclosure
           title={t('procedures.form.employeeQuestions.title')}

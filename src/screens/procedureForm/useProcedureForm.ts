@@ -14,7 +14,10 @@ import {
   type ProcedureDraft,
   type ProcedureDraftErrors,
 } from '../../domain/procedures/procedureDraft';
-import { hasRecentEmployees } from '../../domain/procedures/procedureOptions';
+import {
+  contradictsFirstHire,
+  hasRecentEmployees,
+} from '../../domain/procedures/procedureOptions';
 import {
   getRecordsWithout,
   hasProfileMismatch,
@@ -73,6 +76,10 @@ export function useProcedureForm(
     updatesProfile,
     setUpdatesProfile,
     hasEmployees: hasRecentEmployees(otherRecords.company, draft.date ?? today),
+    isFirstHireContradicted:
+      preview?.type === 'hire' &&
+      preview.isFirstEmployee &&
+      contradictsFirstHire(otherRecords, preview.date),
     isDirty: !shallow(draft, initialDraft) || updatesProfile === wasDeclined,
     updateDraft: (changes: Partial<ProcedureDraft>) =>
       setDraft(current => ({ ...current, ...changes })),

@@ -1,0 +1,126 @@
+import { screen } from '@testing-library/react-native';
+import { buildCompanyData, getEvent, withEventFields } from '../../builders';
+import { buildProcedure, INSURED } from '../../procedureBuilders';
+import { press, typeText } from '../../renderApp';
+import {
+  openProcedures,
+  openProceduresWith,
+  pickDate,
+  readCompanyData,
+} from './steps';
+
+const HIRE = buildProcedure('hire', '2027-01-08', {
+  ...INSURED,
+  personName: 'Sato',
+});
+
+async function openHire() {
+  const services = await openProcedures({ procedures: [HIRE] });
+  await press(/^Hire · Sato/);
+  return services;
+}
+
+test('ticking every filing finishes the procedure', async () => {
+  await openHire();
+
+  await press(/Social insurance enrolment/, 'checkbox');
+  await press(/Employment insurance enrolment/, 'checkbox');
+  await press('Back');
+
+  expect(screen.getByText('2/2 done')).toBeOnTheScreen();
+  expect(screen.queryByText('In progress')).toBeNull();
+});
+
+test('a late filing is overdue and says what to do now', async () => {
+  await openProcedures({
+    procedures: [buildProcedure('bonus', '2026-12-25', { isPaid: true })],
+  });
+
+  await press(/^Bonus, /);
+
+  expect(screen.getByText('Overdue 7 days')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^Bonus payment report: You can still/),
+  ).toBeOnTheScreen();
+});
+
+test('a tick and a memo survive a date change', async () => {
+  const data = buildCompanyData({
+    hasEmployees: true,
+    procedures: [HIRE],
+    doneBefore: '2027-01-13',
+  });
+  const services = await openProceduresWith(
+    withEventFields(data, 'hire:social_enrolment', { memo: 'Receipt 42' }),
+  );
+  await press(/^Hire · Sato/);
+
+  await press('Edit procedure');
+  await pickDate('Start date', '2027-01-18');
+  await press('Save');
+
+  expect(
+    getEvent(await readCompanyData(services), 'social_enrolment'),
+  ).toMatchObject({
+    due: '2027-01-22',
+    status: 'done',
+    memo: 'Receipt 42',
+  });
+});
+
+test('a procedure more than five years old stays editable', async () => {
+  await openProcedures({ procedures: [{ ...HIRE, date: '2020-04-01' }] });
+  await press(/^Hire · Sato/);
+
+  await press('Edit procedure');
+  await typeText('Name (optional)', 'Saito');
+  await press('Save');
+
+  expect(
+    screen.getByRole('heading', { name: 'Hire · Saito' }),
+  ).toBeOnTheScreen();
+});
+
+test('a cancelled deletion keeps the procedure', async () => {
+  const services = await openHire();
+
+  await press('Delete this procedure');
+  await press('Cancel');
+
+  expect((await readCompanyData(services)).procedures).toEqual([HIRE]);
+});
+
+test('a confirmed deletion removes the procedure’s events', async () => {
+  const services = await openHire();
+
+  await press('Delete this procedure');
+  await press('Delete');
+
+  const { events } = await readCompanyData(services);
+  expect(events.filter(event => event.procedureId !== null)).toEqual([]);
+});
+
+test('a deletion that began at an event’s detail returns to the tabs', async () => {
+  await openProcedures({ procedures: [HIRE] });
+  await press('Home', 'tab');
+  await press(/^Social insurance enrolment, /);
+  await press(/procedure/i);
+
+  await press('Delete this procedure');
+  await press('Delete');
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('a failed deletion is reported and keeps the procedure', async () => {
+  const services = await openHire();
+  services.storage.faults.setMode('fail', 'setMany');
+
+  await press('Delete this procedure');
+  await press('Delete');
+
+  expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: 'Hire · Sato' }),
+  ).toBeOnTheScreen();
+});
