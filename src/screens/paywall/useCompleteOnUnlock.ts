@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useAppState } from '../../hooks/useAppStore';
 import { usePaywall } from '../../hooks/usePaywall';
 import { useToast } from '../../hooks/useToast';
-import { requestNotificationPermission } from '../../store/actions/reminderActions';
 import { selectIsPro } from '../../store/selectors';
 
 /**
@@ -13,7 +12,6 @@ import { selectIsPro } from '../../store/selectors';
  */
 export function useCompleteOnUnlock(): boolean {
   const { t } = useTranslation();
-  const store = useAppStore();
   const showToast = useToast();
   const { completePaywall } = usePaywall();
   const isPro = useAppState(selectIsPro);
@@ -27,11 +25,10 @@ export function useCompleteOnUnlock(): boolean {
   const shouldComplete = isPro && !isAlreadyPro && isFocused;
   useEffect(() => {
     if (shouldComplete) {
-      requestNotificationPermission(store);
       showToast({ tone: 'success', message: t('pro.unlocked') });
       completePaywall();
     }
-  }, [shouldComplete, store, showToast, completePaywall, t]);
+  }, [shouldComplete, showToast, completePaywall, t]);
 
   return isAlreadyPro;
 }

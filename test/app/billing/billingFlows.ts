@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompanyData } from '../../builders';
 import type { FakeServices } from '../../fakes/createFakeServices';
-import { press, readSavedData, runAndFlush } from '../../renderApp';
+import { press, readSavedData } from '../../renderApp';
+
+export { setSubscribed } from '../../reconcilerSetup';
 
 export const BUY_LABEL = 'Start for ¥2,400 / year';
 
@@ -39,15 +41,4 @@ export function queryPaywall() {
 
 export async function readIsPro(services: FakeServices): Promise<boolean> {
   return (await readSavedData(services)).device.entitlement?.isPro ?? false;
-}
-
-/** Changes the app store's record, then brings the app to the foreground. */
-export function setSubscribed(
-  services: FakeServices,
-  isSubscribed: boolean,
-): Promise<void> {
-  return runAndFlush(() => {
-    services.billing.isSubscribed = isSubscribed;
-    services.lifecycle.enterForeground();
-  });
 }

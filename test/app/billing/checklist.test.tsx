@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { en } from '../../../src/i18n/en';
+import { setSubscribed } from '../../reconcilerSetup';
 import { press, renderApp, restartApp } from '../../renderApp';
-import { buildCompanies, BUY_LABEL, setSubscribed } from './billingFlows';
+import { buildCompanies, BUY_LABEL } from './billingFlows';
 
 const { steps } = en.rules.corporate_final;
 const [firstStep = '', secondStep = ''] = steps;

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { RECONCILE_DELAY_MS } from '../../../src/store/reconcilers/startReconcilers';
 import type { FakeServices } from '../../fakes/createFakeServices';
+import { renderProApp, setSubscribed } from '../../reconcilerSetup';
 import {
-  advanceClock,
   createTestServices,
   launchApp,
   press,
@@ -17,17 +16,19 @@ import {
   queryPaywall,
   readIsPro,
   selectCompany,
-  setSubscribed,
 } from './billingFlows';
 
 const EXPIRY_TITLE = 'Pro has ended, so reminders have stopped';
 
-function renderProApp() {
-  return renderApp({ isPro: true, companies: buildCompanies(2) });
+function renderTwoCompanies() {
+  return renderProApp({
+    companies: buildCompanies(2),
+    settings: { calendarSync: true },
+  });
 }
 
 async function renderExpiredApp() {
-  const services = await renderProApp();
+  const services = await renderTwoCompanies();
   await setSubscribed(services, false);
   return services;
 }
@@ -46,6 +47,15 @@ test('a subscription from an earlier install is granted at launch', async () => 
   expect(await readIsPro(services)).toBe(true);
 });
 
+test('a subscription found at launch does not ask for notification permission', async () => {
+  const services = await createTestServices({ companies: buildCompanies(1) });
+  services.billing.isSubscribed = true;
+
+  await launchApp(services);
+
+  expect(services.reminders.permissionRequestCount).toBe(0);
+});
+
 test('a purchase made while the app was closed is finished at launch', async () => {
   const services = await createTestServices({ companies: buildCompanies(1) });
   await services.billing.completePurchase();
@@ -58,7 +68,7 @@ test('a purchase made while the app was closed is finished at launch', async () 
 test.each(['fail', 'hang'] as const)(
   'a store with mode=%s leaves the stored entitlement in force',
   async mode => {
-    const services = await renderProApp();
+    const services = await renderTwoCompanies();
     services.billing.isSubscribed = false;
     services.billing.faults.setMode(mode);
 
@@ -91,7 +101,7 @@ describe('an expiry', () => {
   });
 
   test('loses no record', async () => {
-    const services = await renderProApp();
+    const services = await renderTwoCompanies();
     const { companies } = await readSavedData(services);
 
     await setSubscribed(services, false);
@@ -148,24 +158,6 @@ describe('a renewal', () => {
 });
 
 describe('reminders and calendar entries', () => {
-  async function renderSyncedApp() {
-    const services = await createTestServices({
-      isPro: true,
-      companies: buildCompanies(2),
-      settings: { calendarSync: true },
-    });
-    services.reminders.permissionState = 'granted';
-    services.calendar.permissionState = 'granted';
-    await launchApp(services);
-    await advanceClock(services, RECONCILE_DELAY_MS);
-    return services;
-  }
-
-  async function reconcileWith(services: FakeServices, isSubscribed: boolean) {
-    await setSubscribed(services, isSubscribed);
-    await advanceClock(services, RECONCILE_DELAY_MS);
-  }
-
   function countDeviceItems({ reminders, calendar }: FakeServices) {
     return {
       notificationCount: reminders.getPendingNotifications().length,
@@ -174,9 +166,9 @@ describe('reminders and calendar entries', () => {
   }
 
   test('are removed on expiry', async () => {
-    const services = await renderSyncedApp();
+    const services = await renderTwoCompanies();
 
-    await reconcileWith(services, false);
+    await setSubscribed(services, false);
 
     expect(countDeviceItems(services)).toEqual({
       notificationCount: 0,
@@ -185,12 +177,12 @@ describe('reminders and calendar entries', () => {
   });
 
   test('return on renewal', async () => {
-    const services = await renderSyncedApp();
+    const services = await renderTwoCompanies();
     const expectedCounts = countDeviceItems(services);
     expect(Object.values(expectedCounts)).not.toContain(0);
-    await reconcileWith(services, false);
+    await setSubscribed(services, false);
 
-    await reconcileWith(services, true);
+    await setSubscribed(services, true);
 
     expect(countDeviceItems(services)).toEqual(expectedCounts);
   });

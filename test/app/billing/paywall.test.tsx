@@ -181,6 +181,15 @@ describe('an unfinished purchase', () => {
     expect(screen.getByText('Pro is active')).toBeOnTheScreen();
   });
 
+  test('that completes after the Paywall was closed asks for notification permission', async () => {
+    const { billing, reminders } = await startPurchase('pending');
+    await press('Close');
+
+    await runAndFlush(() => billing.completePurchase());
+
+    expect(reminders.permissionRequestCount).toBe(1);
+  });
+
   test('that completes after the Paywall was closed does not navigate', async () => {
     const { billing } = await renderApp({ companies: buildCompanies(1) });
     billing.purchaseOutcome = 'pending';

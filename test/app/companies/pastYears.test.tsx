@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompanyData, TODAY } from '../../builders';
+import { setSubscribed } from '../../reconcilerSetup';
 import { press, renderApp } from '../../renderApp';
-import { BUY_LABEL, setSubscribed } from '../billing/billingFlows';
+import { BUY_LABEL } from '../billing/billingFlows';
 
 async function selectPreviousYear({ isPro = false, today = TODAY }) {
   const companyData = buildCompanyData({

@@ -7,9 +7,13 @@ import {
 } from '../../../src/services/createHolidaySource';
 import { createAppStore } from '../../../src/store/appStore';
 import { refreshHolidayFile } from '../../../src/store/actions/holidayActions';
-import { RECONCILE_DELAY_MS } from '../../../src/store/reconcilers/startReconcilers';
 import { buildCompanyData, getEvent, withEventFields } from '../../builders';
 import type { FakeServices } from '../../fakes/createFakeServices';
+import {
+  listEventEntries,
+  renderProApp,
+  waitForReconcilers,
+} from '../../reconcilerSetup';
 import {
   advanceClock,
   createTestServices,
@@ -18,7 +22,6 @@ import {
   restartApp,
   resumeOn,
   runAndFlush,
-  type AppOptions,
 } from '../../renderApp';
 import { buildFileWithHolidays, PUBLISHED_ON } from './holidayFiles';
 
@@ -33,14 +36,10 @@ const finalReturn = getEvent(
   '2026-04..2027-03',
 );
 
-async function createServices(
-  fileContent: string | null,
-  options?: AppOptions,
-) {
+async function createServices(fileContent: string | null) {
   const services = await createTestServices({
     today: PUBLISHED_ON,
     companies: [withEventFields(companyData, finalReturn.id, { memo: 'Bank' })],
-    ...options,
   });
   services.holidaySource.fileContent = fileContent;
   return services;
@@ -69,22 +68,17 @@ function expectFinalReturnOn(dateText: string) {
 }
 
 /** Launches with Pro, reminders and calendar sync, before any file is published. */
-async function launchSyncedApp() {
-  const services = await createServices(null, {
-    isPro: true,
+function launchSyncedApp() {
+  return renderProApp({
+    today: PUBLISHED_ON,
     settings: { calendarSync: true },
   });
-  services.reminders.permissionState = 'granted';
-  services.calendar.permissionState = 'granted';
-  await launchApp(services);
-  await advanceClock(services, RECONCILE_DELAY_MS);
-  return services;
 }
 
 async function publishFileOnNextDay(services: FakeServices) {
   services.holidaySource.fileContent = VALID_JSON;
   await resumeOn(services, NEXT_DAY);
-  await advanceClock(services, RECONCILE_DELAY_MS);
+  await waitForReconcilers(services);
 }
 
 function listReminderDates({ reminders }: FakeServices) {
@@ -96,11 +90,8 @@ function listReminderDates({ reminders }: FakeServices) {
     .map(({ fireAt }) => formatIsoDate(fireAt));
 }
 
-function listEntryDates({ calendar }: FakeServices) {
-  return calendar
-    .getEntries()
-    .filter(({ url }) => decodeURIComponent(url ?? '').endsWith(finalReturn.id))
-    .map(({ date }) => date);
+function listEntryDates(services: FakeServices) {
+  return listEventEntries(services, finalReturn).map(({ date }) => date);
 }
 
 describe('a refreshed table that makes 2027-05-31 a holiday', () => {
