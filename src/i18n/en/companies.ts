@@ -3,7 +3,6 @@ export const companies = {
   count_one: '{{count}} company',
   count_other: '{{count}} companies',
   add: 'Add a company',
-  editLabel: 'Edit {{name}}',
   deleteLabel: 'Delete {{name}}',
   freeLimit: 'The free plan has one company. Pro holds up to {{limit}}',
   remaining_one: 'You can add {{count}} more company',

@@ -2,7 +2,6 @@ export const companies = {
   listTitle: '登録している会社',
   count_other: '{{count}}社',
   add: '会社を追加',
-  editLabel: '{{name}}を編集',
   deleteLabel: '{{name}}を削除',
   freeLimit: '無料版は1社、Proなら{{limit}}社まで登録できます',
   remaining_other: 'あと{{count}}社登録できます',

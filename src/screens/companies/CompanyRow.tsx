@@ -38,9 +38,9 @@ export function CompanyRow({ company, onDelete }: CompanyRowProps) {
     <Row gap={0} style={styles.row}>
       <Touchable
         label={joinLabel(
-          isEditable ? t('companies.editLabel', { name }) : name,
+          name,
           summary,
-          !isEditable && t('common.readOnly.label'),
+          t(isEditable ? 'common.edit' : 'common.readOnly.label'),
         )}
         onPress={() => navigation.navigate('CompanyForm', { companyId: id })}
         style={styles.details}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { Screen, ScrollContent } from '../../components/Screen';
@@ -21,7 +22,13 @@ export function LegalScreen({ route }: RootScreenProps<'Legal'>) {
       header={<TopBar title={t(`settings.${page}`)} hasBackButton />}
     >
       <ScrollContent>
-        <Notice icon={PAGE_ICONS[page]} message={t(`legal.${page}.summary`)} />
+        {/* Focusable, so that a keyboard can scroll a page without controls. */}
+        <View tabIndex={0}>
+          <Notice
+            icon={PAGE_ICONS[page]}
+            message={t(`legal.${page}.summary`)}
+          />
+        </View>
         {sections.map(({ title, paragraphs }) => (
           <Section key={title} title={title}>
             {paragraphs.map(paragraph => (
