@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { ContextStrip } from '../../components/ContextStrip';
 import { OptionRow } from '../../components/forms/OptionRow';
 import { Sheet } from '../../components/Sheet';
+import { joinLabel } from '../../components/Touchable';
 import type { FiscalYear } from '../../domain/fiscalYears/fiscalYear';
 import { formatDateRange, formatYearName } from '../../i18n/dateText';
 
@@ -24,6 +25,7 @@ export function SimulationYearStrip({
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const name = formatYearName(t, selectedYear);
+  const dateRange = formatDateRange(t, selectedYear);
   const options = [...years].reverse().map(year => (
     <OptionRow
       key={year.id}
@@ -48,11 +50,11 @@ export function SimulationYearStrip({
       )}
       <ContextStrip
         icon="calendar-range"
-        label={t('common.yearPicker.label', { name })}
+        label={joinLabel(t('common.yearPicker.label', { name }), dateRange)}
         onPress={() => setIsOpen(true)}
       >
         <AppText isBold>{name}</AppText>
-        <AppText size="secondary">{formatDateRange(t, selectedYear)}</AppText>
+        <AppText size="secondary">{dateRange}</AppText>
       </ContextStrip>
     </>
   );

@@ -64,7 +64,7 @@ test('the ¥10M question is asked only in the lower bracket', async () => {
 test('the chosen year and switches reach the run', async () => {
   const services = await openSimulator({ isPro: true });
   await typeSampleAmounts();
-  await press('Switch fiscal year: FY Mar 2027');
+  await press(/^Switch fiscal year: FY Mar 2027/);
   await press(/^FY Mar 2028/, 'radio');
   await press('Capital exceeds ¥10M', 'switch');
   await press('Amounts include consumption tax', 'switch');

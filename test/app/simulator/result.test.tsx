@@ -110,7 +110,7 @@ test('the run of a deleted company is shown without a payment link', async () =>
 test("editing returns to the form with the run's inputs", async () => {
   await openResult({ isTaxIncluded: true });
 
-  await press('Edit the figures');
+  await press(/^Edit the figures/);
 
   expect(screen.getByLabelText('Taxable sales')).toHaveDisplayValue('30000000');
   expect(
