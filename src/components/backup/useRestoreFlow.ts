@@ -32,12 +32,7 @@ export function useRestoreFlow(
   const runningPick = useRef<AbortController>(null);
   const isSaving = useRef(false);
 
-  async function pickBackup() {
-    if (runningPick.current?.signal.aborted === false) {
-      return;
-    }
-    const pick = new AbortController();
-    runningPick.current = pick;
+  async function runPick(pick: AbortController) {
     const showStep = (nextStep: RestoreStep) => {
       if (!pick.signal.aborted) {
         setStep(nextStep);
@@ -58,11 +53,15 @@ export function useRestoreFlow(
     }
   }
 
-  async function confirmRestore(backup: Backup) {
-    if (isSaving.current) {
-      return;
+  function pickBackup() {
+    // A pick is aborted when it ends or the sheet closes.
+    if (!runningPick.current || runningPick.current.signal.aborted) {
+      runningPick.current = new AbortController();
+      runPick(runningPick.current);
     }
-    isSaving.current = true;
+  }
+
+  async function runRestore(backup: Backup) {
     setStep({ name: 'saving', backup });
     try {
       await saveBackup(backup);
@@ -80,6 +79,13 @@ export function useRestoreFlow(
       );
     } finally {
       isSaving.current = false;
+    }
+  }
+
+  function confirmRestore(backup: Backup) {
+    if (!isSaving.current) {
+      isSaving.current = true;
+      runRestore(backup);
     }
   }
 

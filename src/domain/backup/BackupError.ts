@@ -3,7 +3,7 @@ export type BackupProblem =
   /** The file cannot be opened, or is not UTF-8. */
   | 'unreadable'
   | 'empty'
-  /** The text begins as a JSON object but does not parse. */
+  /** The text resembles a backup but is not valid JSON. */
   | 'truncated'
   | 'otherFormat'
   | 'newerFormat'

@@ -1,6 +1,12 @@
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { assertConsistent } from './assertConsistent';
-import { BACKUP_FORMAT_VERSION, backupSchema, type Backup } from './backup';
+import {
+  BACKUP_FORMAT,
+  BACKUP_FORMAT_VERSION,
+  backupSchema,
+  type Backup,
+} from './backup';
 import { BackupError } from './BackupError';
 
 /** In the decimal megabytes that a phone's file manager shows. */
@@ -16,6 +22,18 @@ export function assertBackupSize(sizeBytes: number): void {
   }
 }
 
+const TIME_ZONE_SUFFIX = /(Z|[+-]\d{2}:?\d{2})$/;
+
+/** Converts an instant, such as `doneAt`, back to UTC. Some JSON formatters rewrite it with a local offset. */
+function normalizeInstant(key: string, value: unknown): unknown {
+  const isInstant =
+    key.endsWith('At') &&
+    typeof value === 'string' &&
+    TIME_ZONE_SUFFIX.test(value);
+  // `toJSON` returns null for an invalid date.
+  return isInstant ? (parseISO(value).toJSON() ?? value) : value;
+}
+
 function parseJson(text: string): unknown {
   // `trim` also removes a BOM, which `JSON.parse` rejects.
   const json = text.trim();
@@ -23,10 +41,13 @@ function parseJson(text: string): unknown {
     throw new BackupError('empty', 'text is blank');
   }
   try {
-    return JSON.parse(json);
+    return JSON.parse(json, normalizeInstant);
   } catch (error) {
-    const problem = json.startsWith('{') ? 'truncated' : 'otherFormat';
-    throw new BackupError(problem, String(error));
+    const mayBeBackup = json.startsWith('{') || json.includes(BACKUP_FORMAT);
+    throw new BackupError(
+      mayBeBackup ? 'truncated' : 'otherFormat',
+      String(error),
+    );
   }
 }
 

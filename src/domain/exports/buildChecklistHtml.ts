@@ -16,6 +16,15 @@ function fitMemo(memo: string): string {
     : lines.join('\n');
 }
 
+/** Writes every character as a hexadecimal escape, so that none can end the string or the style element. */
+function toCssString(text: string): string {
+  const escapes = Array.from(
+    text,
+    character => `\\${character.codePointAt(0)?.toString(16)}`,
+  );
+  return `'${escapes.join('')}'`;
+}
+
 function renderCheckbox(isChecked: boolean): string {
   return `<span class="${isChecked ? 'box checked' : 'box'}"></span>`;
 }
@@ -65,7 +74,7 @@ export function buildChecklistHtml(checklist: ChecklistDocument): string {
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${escapeHtml(`${companyName} ${title}`)}</title>
-<style>${CHECKLIST_CSS}</style>
+<style>${CHECKLIST_CSS}@page { @bottom-left { content: ${toCssString(companyName)}; } }</style>
 </head>
 <body>
 <header>

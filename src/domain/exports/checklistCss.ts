@@ -1,19 +1,20 @@
 import { lightColors as colors } from '../../constants/theme';
 
+const FONT_FAMILIES =
+  "'Hiragino Sans', 'Noto Sans CJK JP', 'Noto Sans JP', sans-serif";
+
 // Rows are blocks, since WebKit does not reliably apply `break-inside` to a table row.
 export const CHECKLIST_CSS = `
 @page {
   size: A4;
   margin: 14mm 14mm 16mm;
-  @bottom-center {
-    content: counter(page) ' / ' counter(pages);
-    font: 8pt sans-serif;
-    color: ${colors.textSecondary};
-  }
+  font: 8pt ${FONT_FAMILIES};
+  color: ${colors.textSecondary};
+  @bottom-right { content: counter(page) ' / ' counter(pages); }
 }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
-  font: 9pt/1.5 'Hiragino Sans', 'Noto Sans CJK JP', 'Noto Sans JP', sans-serif;
+  font: 9pt/1.5 ${FONT_FAMILIES};
   color: ${colors.text};
   overflow-wrap: anywhere;
   -webkit-text-size-adjust: none;
@@ -33,7 +34,7 @@ section { margin-top: 12pt; }
 .month { padding: 4pt 8pt; color: ${colors.primary}; background: ${colors.tint}; }
 .unbroken { break-inside: avoid; page-break-inside: avoid; }
 .item { display: flex; gap: 8pt; padding: 6pt 8pt; border-bottom: 0.5pt solid ${colors.tintBorder}; }
-.due { flex: none; width: 62pt; font-weight: bold; }
+.due { flex: none; width: 68pt; font-weight: bold; }
 .content { flex: 1; min-width: 0; }
 .status { flex: none; width: 80pt; font-size: 8pt; line-height: 15pt; text-align: right; color: ${colors.textSecondary}; }
 .done .status { color: ${colors.success}; }

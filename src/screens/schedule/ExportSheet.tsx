@@ -44,12 +44,7 @@ export function ExportSheet({
   const runningExport = useRef<AbortController>(null);
   useEffect(() => () => runningExport.current?.abort(), []);
 
-  async function runExport() {
-    if (runningExport.current) {
-      return;
-    }
-    runningExport.current = new AbortController();
-    const { signal } = runningExport.current;
+  async function runExport(signal: AbortSignal) {
     setStatus('running');
     try {
       const request = { companyData, year, format };
@@ -66,6 +61,13 @@ export function ExportSheet({
       }
     } finally {
       runningExport.current = null;
+    }
+  }
+
+  function startExport() {
+    if (!runningExport.current) {
+      runningExport.current = new AbortController();
+      runExport(runningExport.current.signal);
     }
   }
 
@@ -91,7 +93,7 @@ export function ExportSheet({
           label={buttonLabels[status]}
           icon={status === 'failed' ? 'refresh' : 'export-variant'}
           isBusy={status === 'running'}
-          onPress={runExport}
+          onPress={startExport}
         />
       }
     >
