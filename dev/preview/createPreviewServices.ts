@@ -1,4 +1,4 @@
-import { APP_KEY } from '../../src/store/persistence/records';
+import { APP_KEY, appRecordSchema } from '../../src/store/persistence/records';
 import { createInstant } from '../../test/builders';
 import {
   createFakeServices,
@@ -38,6 +38,20 @@ function connectLifecycle({ lifecycle }: FakeServices): void {
   );
 }
 
+/** The stand-ins forget on reload, so they take the subscription and the calendar permission from the stored data. */
+async function restoreFakes({
+  storage,
+  billing,
+  calendar,
+}: FakeServices): Promise<void> {
+  const { [APP_KEY]: json } = await storage.getMany([APP_KEY]);
+  const record = appRecordSchema.parse(JSON.parse(json ?? ''));
+  billing.isSubscribed = record.device.entitlement?.isPro ?? false;
+  if (record.settings.calendarSync) {
+    calendar.permissionState = 'granted';
+  }
+}
+
 /** Each scenario keeps its own data in the browser, and is seeded when that is empty. */
 export async function createPreviewServices(
   options: PreviewOptions,
@@ -55,9 +69,7 @@ export async function createPreviewServices(
   if (services.storage.entries.size === 0) {
     await seedScenario(options.scenario, services);
   } else {
-    // The stand-in store forgets on reload, so it takes the subscription from the app's last answer.
-    services.billing.isSubscribed =
-      services.storage.entries.get(APP_KEY)?.includes('"isPro":true') ?? false;
+    await restoreFakes(services);
   }
   if (services.billing.isSubscribed) {
     services.reminders.permissionState = 'granted';

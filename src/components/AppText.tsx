@@ -1,5 +1,10 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { fontFamilies, textSizes, type ColorName } from '../constants/theme';
+import {
+  fontFamilies,
+  MAX_COMPACT_FONT_SCALE,
+  textSizes,
+  type ColorName,
+} from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
 
 export interface AppTextProps extends TextProps {
@@ -7,6 +12,8 @@ export interface AppTextProps extends TextProps {
   color?: ColorName;
   isBold?: boolean;
   isCentered?: boolean;
+  /** For text in a fixed bar or a grid. */
+  isCompact?: boolean;
 }
 
 export function AppText({
@@ -14,12 +21,14 @@ export function AppText({
   color = 'text',
   isBold,
   isCentered,
+  isCompact,
   style,
   ...props
 }: AppTextProps) {
   const colors = useColors();
   return (
     <Text
+      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : undefined}
       {...props}
       style={[
         isBold ? styles.bold : styles.regular,

@@ -3,13 +3,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   View,
   type ScrollViewInstance,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
+import { FormScrollView } from './FormScrollView';
 import { Fill } from './Row';
 import { ToastHost } from './toast/ToastHost';
 
@@ -78,13 +78,12 @@ export function ScrollContent({
 }: ScrollContentProps) {
   const styles = useStyles();
   return (
-    <ScrollView
+    <FormScrollView
       ref={ref}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, !isEdgeToEdge && styles.padded]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -7,7 +7,6 @@ import {
   Modal,
   PanResponder,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -17,6 +16,7 @@ import { useRegisterSheet } from '../hooks/useOpenSheets';
 import { createThemedStyles } from '../hooks/useTheme';
 import { useTransitionValue } from '../hooks/useTransitionValue';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { Fill } from './Row';
 import { ToastHost } from './toast/ToastHost';
 
@@ -131,12 +131,9 @@ export function Sheet({
               </AppText>
             )}
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -21,10 +21,10 @@ export function SummaryBar({ title, value, onPress }: SummaryBarProps) {
       style={styles.bar}
     >
       <Row gap={14} isWrapping style={styles.content}>
-        <AppText color="onHeader" isBold>
+        <AppText isCompact color="onHeader" isBold>
           {title}
         </AppText>
-        <AppText color="onHeader" isBold>
+        <AppText isCompact color="onHeader" isBold>
           {value}
         </AppText>
       </Row>

@@ -44,6 +44,7 @@ export function TopBar({
         <Fill>
           {typeof title === 'string' ? (
             <AppText
+              isCompact
               role="heading"
               size="bar"
               color="onHeader"

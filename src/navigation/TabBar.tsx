@@ -46,6 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           >
             <Icon name={icon} size={24} color={color} />
             <AppText
+              isCompact
               size="tab"
               color={color}
               isBold={isSelected}

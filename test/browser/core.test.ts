@@ -95,6 +95,23 @@ testPage(
 );
 
 testPage(
+  'the focused memo stays visible when a keyboard shrinks the screen',
+  { scenario: 'sample' },
+  async ({ page }) => {
+    await click(page, 'Statutory payment reports');
+    const memo = page.getByRole('textbox', { name: 'Memo' });
+    await memo.evaluate(element => element.scrollIntoView({ block: 'end' }));
+    await memo.click();
+
+    await page.setViewportSize({ width: 390, height: 480 });
+
+    await page.waitForFunction(
+      'document.activeElement.getBoundingClientRect().bottom < 400',
+    );
+  },
+);
+
+testPage(
   'on a wide window, the dev panel changes the date',
   { scenario: 'sample', width: 1280, height: 900 },
   async ({ page }) => {

@@ -17,9 +17,6 @@ import { joinLabel, Touchable } from '../Touchable';
 
 const MAX_DOT_COUNT = 4;
 
-/** Seven columns leave no room for larger digits. */
-export const MAX_GRID_FONT_SCALE = 1.4;
-
 export interface DaySelection {
   selectedDate: IsoDate | null;
   eventsByDate?: Map<IsoDate, TaxEvent[]>;
@@ -78,7 +75,7 @@ function DayCell({ date, dayNumber }: { date: IsoDate; dayNumber: number }) {
           size="row"
           color={isSelected ? 'onAccent' : dayColor}
           isBold={isSelected || isToday}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          isCompact
         >
           {dayNumber}
         </AppText>

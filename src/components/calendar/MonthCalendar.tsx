@@ -17,7 +17,6 @@ import {
   CalendarDay,
   DaySelectionContext,
   getWeekdayColor,
-  MAX_GRID_FONT_SCALE,
   type DaySelection,
 } from './CalendarDay';
 
@@ -106,7 +105,7 @@ export function MonthCalendar({
               size="secondary"
               color={getWeekdayColor(weekday, 'textSecondary')}
               isCentered
-              maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+              isCompact
             >
               {name}
             </AppText>

@@ -17,7 +17,7 @@ export function CompanyStrip({ company }: { company: Company }) {
         onPress={() => setIsOpen(true)}
       >
         <Fill>
-          <AppText isBold numberOfLines={1}>
+          <AppText isCompact isBold numberOfLines={1}>
             {company.name}
           </AppText>
         </Fill>

@@ -67,8 +67,12 @@ export function YearStrip({ companyData, year }: YearStripProps) {
         label={t('common.yearPicker.label', { name })}
         onPress={() => setIsOpen(true)}
       >
-        <AppText isBold>{name}</AppText>
-        <AppText size="secondary">{formatDateRange(t, year)}</AppText>
+        <AppText isCompact isBold>
+          {name}
+        </AppText>
+        <AppText isCompact size="secondary">
+          {formatDateRange(t, year)}
+        </AppText>
       </ContextStrip>
       {isOpen && (
         <Sheet

@@ -36,7 +36,7 @@ export function MonthGrid({ label, value, onChange }: MonthGridProps) {
                 color={isSelected ? 'onPrimary' : 'text'}
                 isBold={isSelected}
                 isCentered
-                maxFontSizeMultiplier={1.4}
+                isCompact
               >
                 {name}
               </AppText>

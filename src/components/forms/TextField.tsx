@@ -1,9 +1,15 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useContext, useImperativeHandle, useRef, useState } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  type TextInputInstance,
+  type TextInputProps,
+} from 'react-native';
 import { fontFamilies } from '../../constants/theme';
 import { countCharacters } from '../../domain/text';
 import { useColors } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
+import { FocusedFieldContext } from '../FormScrollView';
 import { Field, type FieldProps } from './Field';
 import { useInputStyles } from './inputStyles';
 
@@ -46,6 +52,13 @@ export function TextField({
   const colors = useColors();
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInputInstance>(null);
+  const focusedField = useContext(FocusedFieldContext);
+  useImperativeHandle(
+    isFocused ? focusedField : null,
+    () => inputRef.current as TextInputInstance,
+    [],
+  );
   return (
     <Field
       label={label}
@@ -63,6 +76,7 @@ export function TextField({
     >
       <TextInput
         {...inputProps}
+        ref={inputRef}
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         onFocus={event => {

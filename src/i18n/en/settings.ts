@@ -7,7 +7,9 @@ export const settings = {
     backup: 'Backup',
     about: 'About',
   },
-  companyCount: '{{companyCount}} of {{limit}}',
+  companyCount_one: '{{count}} company',
+  companyCount_other: '{{count}} companies',
+  companyCountOfLimit: '{{count}} of {{limit}}',
   language: {
     title: 'Language',
     ownName: 'English',

@@ -7,7 +7,8 @@ export const settings = {
     backup: 'バックアップ',
     about: 'このアプリ',
   },
-  companyCount: '{{companyCount}}/{{limit}}社',
+  companyCount_other: '{{count}}社',
+  companyCountOfLimit: '{{count}}/{{limit}}社',
   language: {
     title: '言語',
     ownName: '日本語',

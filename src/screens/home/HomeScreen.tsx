@@ -11,6 +11,7 @@ import {
 import { YearStrip } from '../../components/company/YearStrip';
 import { EmptyState } from '../../components/EmptyState';
 import { EventRow } from '../../components/events/EventRow';
+import { ReminderNotice } from '../../components/reminders/ReminderNotice';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Touchable } from '../../components/Touchable';
@@ -21,7 +22,11 @@ import {
 } from '../../domain/events/eventQueries';
 import { getNearestYear } from '../../domain/fiscalYears/fiscalYear';
 import { useAppState, useToday } from '../../hooks/useAppStore';
-import { selectIsAllCompanies, selectYear } from '../../store/selectors';
+import {
+  selectIsAllCompanies,
+  selectIsPro,
+  selectYear,
+} from '../../store/selectors';
 import { BackfilledCard } from './BackfilledCard';
 import { ConsumptionCheckCard } from './ConsumptionCheckCard';
 import { ExpiryNotice } from './ExpiryNotice';
@@ -40,6 +45,11 @@ function HomeContent({ companyData }: SelectedCompanyProps) {
   const isAllCompanies = useAppState(selectIsAllCompanies);
   const recentlyToggledIds = useAppState(state => state.recentlyToggledIds);
   const year = useAppState(state => selectYear(state, companyData));
+  // Pro can arrive without a purchase, as on a new phone, and then nothing has asked yet.
+  const isPermissionUnasked = useAppState(
+    state =>
+      selectIsPro(state) && state.notificationPermission === 'undetermined',
+  );
   const companies = isAllCompanies ? allCompanies : [companyData];
   const events = listActionableEvents(companies, today, recentlyToggledIds);
   const yearEvents = companies.flatMap(data =>
@@ -76,6 +86,7 @@ function HomeContent({ companyData }: SelectedCompanyProps) {
         {!isAllCompanies && <YearStrip companyData={companyData} year={year} />}
         <View style={styles.cards}>
           <ExpiryNotice />
+          {isPermissionUnasked && <ReminderNotice />}
           {!isAllCompanies && (
             <ReadOnlyNotice companyId={companyData.company.id} />
           )}

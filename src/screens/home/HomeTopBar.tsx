@@ -36,6 +36,7 @@ export function HomeTopBar({
           style={styles.switcher}
         >
           <AppText
+            isCompact
             size="bar"
             color="onHeader"
             isBold

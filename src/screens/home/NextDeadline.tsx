@@ -9,9 +9,6 @@ import { useToday } from '../../hooks/useAppStore';
 import { formatDate } from '../../i18n/dateText';
 import { getCountdownText } from '../../i18n/eventText';
 
-// The figure is already large, and at 200% it would push the list off a small screen.
-const MAX_FIGURE_FONT_SCALE = 1.2;
-
 /** The first due date from today on among `events`, which are ordered by date. */
 export function NextDeadline({ events }: { events: TaxEvent[] }) {
   const { t } = useTranslation();
@@ -22,7 +19,7 @@ export function NextDeadline({ events }: { events: TaxEvent[] }) {
   const due = upcomingEvents[0]?.due;
   if (due === undefined) {
     return (
-      <AppText size="title" color="onHeader" isBold>
+      <AppText isCompact size="title" color="onHeader" isBold>
         {t('home.noNextDeadline')}
       </AppText>
     );
@@ -30,18 +27,13 @@ export function NextDeadline({ events }: { events: TaxEvent[] }) {
   const count = upcomingEvents.filter(event => event.due === due).length;
   return (
     <View accessible>
-      <AppText size="secondary" color="onHeaderSecondary">
+      <AppText isCompact size="secondary" color="onHeaderSecondary">
         {t('home.nextDeadline', { count })}
       </AppText>
       <Row isWrapping style={styles.row}>
-        <AppText
-          size="figure"
-          color="onHeader"
-          isBold
-          maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
-        >
+        <AppText isCompact size="figure" color="onHeader" isBold>
           {formatDate(t, due, 'monthDay')}
-          <AppText size="row" color="onHeader" isBold>
+          <AppText isCompact size="row" color="onHeader" isBold>
             {formatDate(t, due, 'weekday')}
           </AppText>
         </AppText>

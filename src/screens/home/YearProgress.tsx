@@ -19,13 +19,14 @@ export function YearProgress({ events, otherYear }: YearProgressProps) {
   const label = otherYear ? formatYearName(t, otherYear) : t('home.progress');
   return (
     <Row>
-      <AppText size="secondary" color="onHeaderSecondary">
+      <AppText isCompact size="secondary" color="onHeaderSecondary">
         {label}
       </AppText>
       <Fill>
         <ProgressBar label={label} {...progress} />
       </Fill>
       <AppText
+        isCompact
         color="onHeader"
         isBold
       >{`${progress.doneCount}/${progress.totalCount}`}</AppText>

@@ -47,7 +47,12 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
         <ListRow
           icon="office-building-outline"
           title={t('common.companySwitcher.manage')}
-          value={t('settings.companyCount', { companyCount: count, limit })}
+          value={t(
+            count > limit
+              ? 'settings.companyCount'
+              : 'settings.companyCountOfLimit',
+            { count, limit },
+          )}
           onPress={() => navigation.navigate('Companies')}
         />
         <SectionTitle
