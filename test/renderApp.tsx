@@ -1,5 +1,4 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { setTimeout as delay } from 'node:timers/promises';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../App';
 import type { IsoDate } from '../src/domain/dates/isoDate';
@@ -18,9 +17,6 @@ import {
   type FakeServices,
 } from './fakes/createFakeServices';
 import { flushPromises } from './flushPromises';
-
-// The tab navigator sets its state on a real timer, 32 ms after a switch.
-const TAB_SWITCH_MS = 40;
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -82,9 +78,6 @@ export async function press(
 ): Promise<void> {
   await fireEvent.press(screen.getByRole(role, { name }));
   await runAndFlush();
-  if (role === 'tab') {
-    await act(() => delay(TAB_SWITCH_MS));
-  }
 }
 
 export function typeText(label: string | RegExp, text: string): Promise<void> {

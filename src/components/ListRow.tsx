@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { SwitchIndicator } from './forms/SwitchIndicator';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { Pill, type PillTone } from './Pill';
 import { Fill } from './Row';
 import { joinLabel, Touchable } from './Touchable';
 
@@ -15,6 +16,8 @@ interface ListRowProps {
   subtitle?: string;
   value?: string;
   isTitleBold?: boolean;
+  /** Replaces the chevron with a pill. */
+  badge?: { text: string; tone: PillTone };
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   /** Makes the row a switch with this state. */
@@ -30,6 +33,7 @@ export function ListRow({
   subtitle,
   value,
   isTitleBold,
+  badge,
   trailing,
   isOn,
   isDisabled,
@@ -55,9 +59,10 @@ export function ListRow({
           {value}
         </AppText>
       )}
+      {badge && <Pill {...badge} />}
       {trailing}
       {isSwitch && <SwitchIndicator isOn={isOn} />}
-      {onPress && !isSwitch && !trailing && (
+      {onPress && !isSwitch && !trailing && !badge && (
         <Icon name="chevron-right" color="textSecondary" />
       )}
     </>
@@ -66,7 +71,7 @@ export function ListRow({
     <Touchable
       role={isSwitch ? 'switch' : 'button'}
       aria-checked={isOn}
-      label={joinLabel(title, subtitle, value)}
+      label={joinLabel(title, subtitle, value, badge?.text)}
       disabled={isDisabled}
       onPress={onPress}
       style={styles.row}

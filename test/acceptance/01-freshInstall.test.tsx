@@ -13,7 +13,9 @@ describe.each([
     await createCompanyThroughOnboarding();
 
     for (const tax of ['Corporate', 'Consumption']) {
-      const name = new RegExp(`^Final returns, ${tax} tax .*, ${expectedDue}$`);
+      const name = new RegExp(
+        `^Final returns, ${tax}, ${tax} tax .*, ${expectedDue}$`,
+      );
       expect(screen.getByRole('button', { name })).toBeOnTheScreen();
     }
   });
@@ -23,7 +25,7 @@ test('acceptance 1: a final return on Home opens its detail', async () => {
   await renderApp();
   await createCompanyThroughOnboarding();
 
-  await press(/^Final returns, Corporate tax/);
+  await press(/^Final returns, Corporate, Corporate tax/);
 
   expect(
     screen.getByText('Corporation Tax Act, Arts. 74, 75-2'),

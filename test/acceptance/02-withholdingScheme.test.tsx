@@ -15,7 +15,7 @@ test('acceptance 2: the half-year scheme gives one withholding payment in July a
   // 10 July 2027 is a Saturday.
   expect(
     screen.getByRole('button', {
-      name: /^Half-year withholding tax, Mon 12 Jul, Jan–Jun/,
+      name: /^Half-year withholding tax, Mon 12 Jul, Withholding, Jan–Jun/,
     }),
   ).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'All 2' })).toBeOnTheScreen();

@@ -56,7 +56,7 @@ testPage(
       .waitFor();
     await page
       .getByRole('button', {
-        name: 'Withholding tax payment, Tue 12 Jan, Dec, D-1',
+        name: 'Withholding tax payment, Tue 12 Jan, Withholding, Dec, D-1',
       })
       .waitFor();
     const firstDay = await page
@@ -119,7 +119,7 @@ testPage(
 
     await page
       .getByRole('button', {
-        name: 'Withholding tax payment, Tue 12 Jan, Dec, Today',
+        name: 'Withholding tax payment, Tue 12 Jan, Withholding, Dec, Today',
       })
       .waitFor();
   },

@@ -8,7 +8,7 @@ testPage(
   'goes from an event through the store to the invoicing app, and comes back',
   { scenario: 'sample' },
   async ({ page }) => {
-    await click(page, /^Final returns, Consumption tax/);
+    await click(page, /^Final returns, Consumption, Consumption tax/);
     await click(page, 'Create an invoice');
     await click(page, 'View on the App Store');
     await click(page, 'Install and switch back');

@@ -12,7 +12,6 @@ import { selectCompanyData, selectIsAllCompanies } from '../../store/selectors';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { OptionRow } from '../forms/OptionRow';
-import { Pill } from '../Pill';
 import { Sheet } from '../Sheet';
 
 interface CompanySwitcherSheetProps {
@@ -71,10 +70,10 @@ export function CompanySwitcherSheet({
               ),
             })}
             isSelected={!isAllSelected && company.id === selectedId}
-            trailing={
-              !isCompanyEditable(data, company.id) && (
-                <Pill text={t('common.readOnly.label')} tone="info" />
-              )
+            badge={
+              isCompanyEditable(data, company.id)
+                ? undefined
+                : t('common.readOnly.label')
             }
             onPress={() => closeAndRun(() => switchCompany(store, company.id))}
           />

@@ -60,6 +60,7 @@ export const EventRow = memo(function EventRowView({
   const title = getEventTitle(t, event, procedure);
   const date = formatDueDate(t, event.due, today, 'short');
   const subject = procedure ? procedure.personName : getPeriodText(t, event);
+  const category = t(`event.categories.${event.category}`);
   const kindText = kind && t(`event.kinds.${kind}`);
 
   return (
@@ -73,12 +74,13 @@ export const EventRow = memo(function EventRowView({
       />
       <Touchable
         label={joinLabel(
+          companyName,
           title,
           date,
+          category,
           subject,
           kindText,
-          companyName,
-          getCountdownText(t, timing),
+          !Trailing && getCountdownText(t, timing),
         )}
         onPress={() =>
           navigation.navigate('EventDetail', { eventId: event.id })
@@ -101,10 +103,7 @@ export const EventRow = memo(function EventRowView({
           <View style={styles.detailClip}>
             <Row gap={0} isWrapping style={styles.details}>
               <Detail text={date} />
-              <Detail
-                text={t(`event.categories.${event.category}`)}
-                color={event.category}
-              />
+              <Detail text={category} color={event.category} />
               {subject !== '' && <Detail text={subject} />}
               {kindText && <Detail text={kindText} />}
               {event.memo !== '' && (

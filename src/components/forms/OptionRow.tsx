@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { Icon, type IconName } from '../Icon';
+import { Pill } from '../Pill';
 import { Fill } from '../Row';
 import { joinLabel, Touchable } from '../Touchable';
 
@@ -9,7 +9,9 @@ interface OptionRowProps {
   title: string;
   subtitle?: string;
   isSelected: boolean;
-  trailing?: ReactNode;
+  /** A word or two in a pill at the right. */
+  badge?: string;
+  icon?: IconName;
   onPress: () => void;
 }
 
@@ -18,14 +20,15 @@ export function OptionRow({
   title,
   subtitle,
   isSelected,
-  trailing,
+  badge,
+  icon,
   onPress,
 }: OptionRowProps) {
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      label={joinLabel(title, subtitle)}
+      label={joinLabel(title, subtitle, badge)}
       onPress={onPress}
       style={styles.row}
     >
@@ -44,7 +47,8 @@ export function OptionRow({
           </AppText>
         )}
       </Fill>
-      {trailing}
+      {badge !== undefined && <Pill text={badge} tone="info" />}
+      {icon && <Icon name={icon} size={22} color="textSecondary" />}
     </Touchable>
   );
 }

@@ -26,10 +26,12 @@ function FinalEventLink({ event }: { event: FinalEvent }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const name = t(`home.finalReturns.names.${event.ruleKey}`);
   return (
     <Touchable
       label={joinLabel(
         t('home.finalReturns.title'),
+        name,
         getEventTitle(t, event, undefined),
         formatDate(t, event.due, 'mediumWithYear'),
       )}
@@ -38,7 +40,7 @@ function FinalEventLink({ event }: { event: FinalEvent }) {
     >
       <View style={styles.link}>
         <AppText size="secondary" style={styles.name}>
-          {t(`home.finalReturns.names.${event.ruleKey}`)}
+          {name}
         </AppText>
         <Icon name="chevron-right" size={16} color="textSecondary" />
       </View>

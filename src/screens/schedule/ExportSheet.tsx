@@ -6,7 +6,6 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Footnote } from '../../components/Footnote';
 import { OptionRow } from '../../components/forms/OptionRow';
-import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import type { CompanyData } from '../../domain/company/companyData';
@@ -126,7 +125,7 @@ export function ExportSheet({
               title={t(`exports.formats.${option}.title`)}
               subtitle={t(`exports.formats.${option}.hint`)}
               isSelected={option === format}
-              trailing={<IconTile name={FORMAT_ICONS[option]} />}
+              icon={FORMAT_ICONS[option]}
               onPress={() => selectFormat(option)}
             />
           ))}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { Pill } from '../../components/Pill';
 import { publisher } from '../../constants/publisher';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { usePaywall } from '../../hooks/usePaywall';
@@ -110,7 +109,7 @@ export function PurchaseRows() {
         <ListRow
           icon="star-four-points-outline"
           title={t('pro.settings.plan')}
-          trailing={<Pill tone="success" text={t('pro.settings.active')} />}
+          badge={{ tone: 'success', text: t('pro.settings.active') }}
         />
       ) : (
         <UpgradeRow />

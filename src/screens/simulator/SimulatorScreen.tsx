@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { Button } from '../../components/Button';
 import { CompanyStrip } from '../../components/company/CompanyStrip';
+import { YearPickerStrip } from '../../components/company/YearPickerStrip';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScrollContent } from '../../components/Screen';
@@ -32,7 +33,7 @@ import type { SimulatorScreenProps } from '../../navigation/simulatorRoutes';
 import { selectCompanyData } from '../../store/selectors';
 import { AllowanceNotice } from './AllowanceNotice';
 import { RecentRuns } from './RecentRuns';
-import { SimulationYearStrip } from './SimulationYearStrip';
+
 import { SimulatorFields } from './SimulatorFields';
 import { useAllowance, useRenewalYear } from './useAllowance';
 import { useRunSubmission } from './useRunSubmission';
@@ -119,7 +120,7 @@ function SimulatorForm({
       <ScrollContent ref={scrollView} isEdgeToEdge>
         {/* The strips scroll away, which leaves a small phone room above the keyboard. */}
         {hasOtherCompanies && <CompanyStrip company={companyData.company} />}
-        <SimulationYearStrip
+        <YearPickerStrip
           years={listSimulationYears(companyData)}
           selectedYear={year}
           onChange={({ endDate }) => changeDraft({ fiscalYearEnd: endDate })}

@@ -41,7 +41,7 @@ describe.each([
   test('shows the memo and the completed steps', async () => {
     await openFixture();
 
-    await press(/^Final returns, Corporate tax/);
+    await press(/^Final returns, Corporate, Corporate tax/);
 
     expect(screen.getByDisplayValue('納付済, "控え"\n2行目')).toBeOnTheScreen();
     expect(

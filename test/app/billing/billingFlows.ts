@@ -3,8 +3,6 @@ import { buildCompanyData } from '../../builders';
 import type { FakeServices } from '../../fakes/createFakeServices';
 import { press, readSavedData } from '../../renderApp';
 
-export { setSubscribed } from '../../reconcilerSetup';
-
 export const BUY_LABEL = 'Start for ¥2,400 / year';
 
 /** "Company 1" is the oldest. */

@@ -8,7 +8,7 @@ const { steps } = en.rules.corporate_final;
 const [firstStep = '', secondStep = ''] = steps;
 
 function openFinalReturn() {
-  return press(/^Final returns, Corporate tax/);
+  return press(/^Final returns, Corporate, Corporate tax/);
 }
 
 async function renderChecklist(isPro: boolean) {

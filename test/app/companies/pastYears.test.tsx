@@ -18,7 +18,7 @@ async function selectPreviousYear({ isPro = false, today = TODAY }) {
 
 function getYearStrip(yearName: string) {
   return screen.getByRole('button', {
-    name: `Switch fiscal year: ${yearName}`,
+    name: new RegExp(`^Switch fiscal year: ${yearName},`),
   });
 }
 

@@ -41,7 +41,7 @@ test('Japanese countdowns read あと1日', async () => {
 
   expect(
     screen.getByRole('button', {
-      name: /^源泉所得税の納付, 1\/12（火）, 12月分, あと1日$/,
+      name: /^源泉所得税の納付, 1\/12（火）, 源泉所得税, 12月分, あと1日$/,
     }),
   ).toBeOnTheScreen();
 });
@@ -177,7 +177,7 @@ describe('backfilled deadlines', () => {
 
     expect(
       screen.getByRole('button', {
-        name: /^Social insurance premium, Mon 4 Jan, Nov, Overdue 7 days/,
+        name: /^Social insurance premium, Mon 4 Jan, Social, Nov, Overdue 7 days/,
       }),
     ).toBeOnTheScreen();
   });

@@ -30,7 +30,7 @@ describe('Schedule', () => {
     ).toBeOnTheScreen();
     expect(
       screen.getByRole('button', {
-        name: /^Consumption tax return, Mon 31 May, FY Mar 2027/,
+        name: /^Consumption tax return, Mon 31 May, Consumption, FY Mar 2027/,
       }),
     ).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'All 2' })).toBeOnTheScreen();
@@ -53,7 +53,7 @@ describe('Schedule', () => {
     await press(/^FY Mar 2027/, 'radio');
 
     expect(
-      screen.getByRole('button', { name: 'Switch fiscal year: FY Mar 2027' }),
+      screen.getByRole('button', { name: /^Switch fiscal year: FY Mar 2027,/ }),
     ).toBeOnTheScreen();
   });
 });
@@ -81,7 +81,7 @@ describe('Calendar', () => {
 
     expect(
       screen.getByRole('button', {
-        name: /^Corporate tax return, Mon 31 May, FY Mar 2027/,
+        name: /^Corporate tax return, Mon 31 May, Corporate, FY Mar 2027/,
       }),
     ).toBeOnTheScreen();
   });

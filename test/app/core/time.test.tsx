@@ -12,7 +12,8 @@ import {
 } from '../../renderApp';
 import { restoreTimeZone, setTimeZone } from '../../setTimeZone';
 
-const DECEMBER_WITHHOLDING = /^Withholding tax payment, Tue 12 Jan, Dec/;
+const DECEMBER_WITHHOLDING =
+  /^Withholding tax payment, Tue 12 Jan, Withholding, Dec/;
 
 function getCountdown(): string {
   return screen
@@ -71,7 +72,7 @@ describe('reopened after 14 months', () => {
   test('the current year and the next exist', async () => {
     await reopenLater();
 
-    await press('Switch fiscal year: FY Mar 2028');
+    await press(/^Switch fiscal year: FY Mar 2028,/);
 
     expect(
       screen.getByRole('radio', { name: /^FY Mar 2029/ }),
@@ -83,7 +84,7 @@ describe('reopened after 14 months', () => {
 
     expect(
       screen.getByRole('button', {
-        name: /^Withholding tax payment, Tue 12 Jan 2027, Dec, Overdue 424 days/,
+        name: /^Withholding tax payment, Tue 12 Jan 2027, Withholding, Dec, Overdue 424 days/,
       }),
     ).toBeOnTheScreen();
   });
@@ -91,7 +92,9 @@ describe('reopened after 14 months', () => {
   test('a missed return of a locked past year opens without the Paywall', async () => {
     await reopenLater();
 
-    await press(/^Final returns, Corporate tax return, Mon 31 May 2027/);
+    await press(
+      /^Final returns, Corporate, Corporate tax return, Mon 31 May 2027/,
+    );
 
     expect(
       screen.getByRole('button', { name: 'Mark as done' }),
@@ -106,7 +109,7 @@ describe('reopened after 14 months', () => {
     await restartApp(services);
 
     expect(
-      screen.getByRole('button', { name: 'Switch fiscal year: FY Mar 2030' }),
+      screen.getByRole('button', { name: /^Switch fiscal year: FY Mar 2030,/ }),
     ).toBeOnTheScreen();
   });
 });

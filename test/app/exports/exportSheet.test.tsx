@@ -2,11 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { FILE_TIMEOUT_MS } from '../../../src/store/actions/shareTemporaryFile';
 import { buildCompanyData } from '../../builders';
 import { advanceClock, press, runAndFlush } from '../../renderApp';
-import {
-  BUY_LABEL,
-  queryPaywall,
-  setSubscribed,
-} from '../billing/billingFlows';
+import { setSubscribed } from '../../reconcilerSetup';
+import { BUY_LABEL, queryPaywall } from '../billing/billingFlows';
 import { exportCsv, openExport } from './exportFlows';
 
 const SHEET_TITLE = 'Export the checklist';

@@ -62,7 +62,7 @@ function serveResponse(services: FakeServices, response: Promise<Response>) {
 
 function expectFinalReturnOn(dateText: string) {
   const name = new RegExp(
-    `^Final returns, Corporate tax .*, ${dateText} 2027$`,
+    `^Final returns, Corporate, Corporate tax .*, ${dateText} 2027$`,
   );
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 }

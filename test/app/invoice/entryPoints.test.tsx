@@ -12,7 +12,7 @@ test("Home's top bar opens the sheet", async () => {
 
 test("a consumption tax event's detail opens the sheet", async () => {
   await renderHome();
-  await press(/^Final returns, Consumption tax/);
+  await press(/^Final returns, Consumption, Consumption tax/);
 
   await press('Create an invoice');
 
@@ -22,7 +22,7 @@ test("a consumption tax event's detail opens the sheet", async () => {
 test("another event's detail has no entry point", async () => {
   await renderHome();
 
-  await press(/^Final returns, Corporate tax/);
+  await press(/^Final returns, Corporate, Corporate tax/);
 
   expect(
     screen.queryByRole('button', { name: 'Create an invoice' }),

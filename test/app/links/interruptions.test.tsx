@@ -102,7 +102,7 @@ describe('over a form with unsaved input', () => {
 
 test('a memo that is being typed is saved when a link replaces its screen', async () => {
   const services = await renderApp(TWO_COMPANIES);
-  await press(/^Final returns, Consumption tax/);
+  await press(/^Final returns, Consumption, Consumption tax/);
   await typeText('Memo', 'Receipt 42');
 
   await sendUrl(services, EVENT_URL);

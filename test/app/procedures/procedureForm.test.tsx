@@ -55,7 +55,7 @@ test('a saved filing appears on Home with the person’s name', async () => {
 
   expect(
     screen.getByRole('button', {
-      name: /^Social insurance leaver report, Fri 5 Feb, Tanaka/,
+      name: /^Social insurance leaver report, Fri 5 Feb, Social, Tanaka/,
     }),
   ).toBeOnTheScreen();
 });

@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { setTimeout as delay } from 'node:timers/promises';
+import { screen } from '@testing-library/react-native';
 import type { CompanyData } from '../../../src/domain/company/companyData';
 import type { IsoDate } from '../../../src/domain/dates/isoDate';
 import { getMonth } from '../../../src/domain/dates/month';
@@ -19,19 +18,11 @@ export const NOBODY_PAID = {
   hasResidentTax: false,
 };
 
-// A virtualized list updates on a real timer, 50 ms after its data changes.
-const LIST_UPDATE_MS = 60;
-
-function waitForListUpdate(): Promise<void> {
-  return act(() => delay(LIST_UPDATE_MS));
-}
-
 export async function openProceduresWith(
   companyData: CompanyData,
 ): Promise<FakeServices> {
   const services = await renderApp({ companies: [companyData] });
   await press('Procedures', 'tab');
-  await waitForListUpdate();
   return services;
 }
 
@@ -74,7 +65,6 @@ export function listFilings(): string[] {
 export async function readCompanyData(
   services: FakeServices,
 ): Promise<CompanyData> {
-  await waitForListUpdate();
   const [companyData] = (await readSavedData(services)).companies;
   if (!companyData) {
     throw new Error('Expected a stored company, got none');

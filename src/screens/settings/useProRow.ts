@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Pill } from '../../components/Pill';
 import type { ProFeature } from '../../domain/entitlement';
 import { useAppState } from '../../hooks/useAppStore';
 import { usePaywall } from '../../hooks/usePaywall';
@@ -13,6 +12,6 @@ export function useProRow(feature: ProFeature, onPress: () => void) {
     ? { onPress }
     : {
         onPress: () => openPaywall(feature, onPress),
-        trailing: <Pill tone="accent" text={t('common.pro')} />,
+        badge: { tone: 'accent', text: t('common.pro') } as const,
       };
 }
