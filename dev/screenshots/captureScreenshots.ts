@@ -29,7 +29,11 @@ async function captureShot(
   shot: Shot,
   variant: (typeof VARIANTS)[number],
 ): Promise<string[]> {
-  const previewPage = await preview.openPage({ ...shot, ...variant });
+  const previewPage = await preview.openPage({
+    ...shot,
+    ...variant,
+    deviceScaleFactor: 2,
+  });
   const { page, problems } = previewPage;
   try {
     await shot.open?.(previewPage);

@@ -3,7 +3,7 @@ import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Fill } from './Row';
-import { Touchable } from './Touchable';
+import { joinLabel, Touchable } from './Touchable';
 
 interface DisclosureProps {
   title: string;
@@ -21,7 +21,7 @@ export function Disclosure({
 }: DisclosureProps) {
   return (
     <Touchable
-      label={title}
+      label={joinLabel(title, hint)}
       aria-expanded={isExpanded}
       onPress={() => onChange(!isExpanded)}
       style={useStyles().row}

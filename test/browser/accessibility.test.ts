@@ -11,8 +11,15 @@ const VARIANTS = [
   { language: 'en', colorScheme: 'dark' },
 ] as const;
 
+// axe-core skips what is scrolled out of view, and misreads a row that the viewport cuts.
+const VIEWPORT_HEIGHT = 2000;
+
 listShots().forEach((shot, index) => {
-  const options = { ...shot, ...VARIANTS[index % VARIANTS.length] };
+  const options = {
+    ...shot,
+    ...VARIANTS[index % VARIANTS.length],
+    height: VIEWPORT_HEIGHT,
+  };
   testPage(
     `${shot.name} has no serious accessibility violation`,
     options,

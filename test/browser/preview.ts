@@ -17,6 +17,7 @@ export interface PageOptions {
   colorScheme?: 'light' | 'dark';
   width?: number;
   height?: number;
+  deviceScaleFactor?: number;
   timeZone?: string;
   reducedMotion?: 'reduce' | 'no-preference';
 }
@@ -78,12 +79,13 @@ export async function startPreview(
       colorScheme = 'light',
       width = 390,
       height = 844,
+      deviceScaleFactor = 1,
       timeZone = 'Asia/Tokyo',
       reducedMotion = 'reduce',
     } = {}) {
       const page = await browser.newPage({
         viewport: { width, height },
-        deviceScaleFactor: 2,
+        deviceScaleFactor,
         colorScheme,
         timezoneId: timeZone,
         reducedMotion,

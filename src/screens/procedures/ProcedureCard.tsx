@@ -41,17 +41,25 @@ export function ProcedureCard({
     timing: getTiming(event, today),
   }));
   const hiddenCount = openEvents.length - filings.length;
-  const noFilingsText = totalCount === 0 ? t('procedures.noFilings') : null;
+  const finishedText =
+    totalCount === 0
+      ? t('procedures.noFilings')
+      : t('procedures.finishedCount', { doneCount, totalCount });
+  const progressText =
+    openEvents.length > 0 ? `${doneCount}/${totalCount}` : finishedText;
+  const moreText =
+    hiddenCount > 0 && t('procedures.moreFilings', { count: hiddenCount });
 
   return (
     <Touchable
       label={joinLabel(
         title,
         date,
-        noFilingsText ?? t('procedures.progress', { doneCount, totalCount }),
+        progressText,
         ...filings.map(filing =>
           joinLabel(filing.title, getCountdownText(t, filing.timing)),
         ),
+        moreText,
       )}
       onPress={() =>
         navigation.navigate('ProcedureDetail', {
@@ -71,15 +79,9 @@ export function ProcedureCard({
             </AppText>
           </Fill>
           {openEvents.length > 0 ? (
-            <AppText isBold>{`${doneCount}/${totalCount}`}</AppText>
+            <AppText isBold>{progressText}</AppText>
           ) : (
-            <Pill
-              tone="success"
-              text={
-                noFilingsText ??
-                t('procedures.finishedCount', { doneCount, totalCount })
-              }
-            />
+            <Pill tone="success" text={progressText} />
           )}
           <Icon name="chevron-right" color="textSecondary" />
         </Row>
@@ -95,13 +97,13 @@ export function ProcedureCard({
                 </View>
               </Row>
             ))}
-            {hiddenCount > 0 && (
+            {moreText && (
               <AppText
                 size="secondary"
                 color="textSecondary"
                 style={styles.filing}
               >
-                {t('procedures.moreFilings', { count: hiddenCount })}
+                {moreText}
               </AppText>
             )}
           </Card>

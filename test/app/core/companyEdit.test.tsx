@@ -112,7 +112,7 @@ test('the sheet marks a removed deadline that has a memo', async () => {
 
 test('the sheet shows a postponed deadline with both dates', async () => {
   await openForm();
-  await press('More settings');
+  await press(/^More settings/);
 
   await press('Corporate tax filing extension', 'switch');
   await press('Save');

@@ -44,7 +44,7 @@ test('an incorporation date adds the first-year filings', async () => {
   const services = await renderApp();
 
   await createCompanyThroughOnboarding(async () => {
-    await press('More settings');
+    await press(/^More settings/);
     await press(/^Incorporation date/);
     await press('Previous month');
     await press('Previous month');

@@ -147,7 +147,7 @@ test('a directors-only company gets the employee questions only on request', asy
   await press('Leaver');
   expect(screen.queryByText('In employment insurance')).toBeNull();
 
-  await press('Questions about employees');
+  await press(/^Questions about employees/);
 
   expect(screen.getByText('In employment insurance')).toBeOnTheScreen();
 });

@@ -107,10 +107,10 @@ test('two hires on one day stay separate', async () => {
   await press('Back');
 
   expect(
-    screen.getByRole('button', { name: /^Hire · Sato.*1 of 2 done/ }),
+    screen.getByRole('button', { name: /^Hire · Sato.*1\/2/ }),
   ).toBeOnTheScreen();
   expect(
-    screen.getByRole('button', { name: /^Hire · Suzuki.*0 of 2 done/ }),
+    screen.getByRole('button', { name: /^Hire · Suzuki.*0\/2/ }),
   ).toBeOnTheScreen();
 });
 
