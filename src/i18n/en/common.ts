@@ -57,6 +57,7 @@ export const common = {
     label: 'Read-only',
     message:
       "The free plan edits only your first company. This company's records are all kept.",
+    banner: 'Read-only: the free plan edits one company',
     action: 'Edit with Pro',
   },
 };

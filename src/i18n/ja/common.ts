@@ -24,7 +24,7 @@ export const common = {
   },
   datePicker: {
     placeholder: '日付を選ぶ',
-    clear: '日付を消す',
+    clear: '日付をクリア',
     previousMonth: '前の月',
     nextMonth: '次の月',
     previousYear: '前の年',
@@ -56,6 +56,7 @@ export const common = {
     label: '閲覧のみ',
     message:
       '無料版で編集できるのは、最初に登録した1社だけです。この会社の記録はそのまま残っています。',
+    banner: '閲覧のみ：無料版で編集できるのは1社です',
     action: 'Proで編集する',
   },
 };
