@@ -5,7 +5,7 @@ import {
   textSizes,
   type ColorName,
 } from '../constants/theme';
-import { useColors } from '../hooks/useTheme';
+import { createThemedStyles } from '../hooks/useTheme';
 
 export interface AppTextProps extends TextProps {
   size?: keyof typeof textSizes;
@@ -25,7 +25,7 @@ export function AppText({
   style,
   ...props
 }: AppTextProps) {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : undefined}
@@ -34,12 +34,18 @@ export function AppText({
         isBold ? styles.bold : styles.regular,
         sizeStyles[size],
         isCentered && styles.centered,
-        { color: colors[color] },
+        colorStyles[color],
         style,
       ]}
     />
   );
 }
+
+const useColorStyles = createThemedStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
 
 const sizeStyles = StyleSheet.create(textSizes);
 

@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SHEET_RADIUS } from '../constants/theme';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useRegisterSheet } from '../hooks/useOpenSheets';
 import { createThemedStyles } from '../hooks/useTheme';
 import { useTransitionValue } from '../hooks/useTransitionValue';
@@ -90,6 +91,7 @@ export function Sheet({
       ),
     [entryProgress, dragOffset],
   );
+  const handleBackdropPress = useDoubleTapGuard(title, onClose);
   useRegisterSheet(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -111,7 +113,7 @@ export function Sheet({
           <Pressable
             role="button"
             aria-label={t('common.close')}
-            onPress={onClose}
+            onPress={handleBackdropPress}
             style={StyleSheet.absoluteFill}
           />
           <ToastHost />

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { MIN_TARGET_SIZE } from '../constants/theme';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader announces. */
@@ -20,13 +21,16 @@ export function Touchable({
   label,
   role = 'button',
   style,
+  onPress,
   ...props
 }: TouchableProps) {
+  const handlePress = useDoubleTapGuard(label, onPress);
   return (
     <Pressable
       {...props}
       role={role}
       aria-label={label}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,14 +1,17 @@
+import { createContext, useContext } from 'react';
 import {
   StyleSheet,
-  useColorScheme,
   type ImageStyle,
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
 import { darkColors, lightColors, type Colors } from '../constants/theme';
 
+/** `App` subscribes to the system's colour scheme once, instead of every text and icon doing so. */
+export const IsDarkContext = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(IsDarkContext);
 }
 
 export function useColors(): Colors {

@@ -27,11 +27,14 @@ const Stack = createNativeStackNavigator<RootParamList>();
 
 function RootStack() {
   const hasCompany = useAppState(state => state.data.companies.length > 0);
+  const isDark = useIsDark();
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
+        // On iOS a native stack overrides `StatusBar`, which serves only the screens outside it.
+        statusBarStyle: 'light',
         animation: isMotionReduced ? 'none' : 'default',
       }}
     >
@@ -58,7 +61,11 @@ function RootStack() {
           <Stack.Screen name="Legal" component={LegalScreen} />
         </>
       ) : (
-        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen
+          name="Onboarding"
+          component={OnboardingScreen}
+          options={{ statusBarStyle: isDark ? 'light' : 'dark' }}
+        />
       )}
     </Stack.Navigator>
   );

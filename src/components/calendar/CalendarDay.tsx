@@ -1,18 +1,16 @@
 import { createContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { RADIUS, type ColorName } from '../../constants/theme';
 import { getWeekday, type IsoDate } from '../../domain/dates/isoDate';
 import type { TaxEvent } from '../../domain/events/taxEvent';
-import { useAppState, useToday } from '../../hooks/useAppStore';
+import type { HolidayCalendar } from '../../domain/holidays/holidayCalendar';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { formatDate } from '../../i18n/dateText';
-import { getLanguage } from '../../i18n/i18n';
+import { getLanguage, type Translator } from '../../i18n/i18n';
 import { AppText } from '../AppText';
 import { Dot } from '../Dot';
-import { Row } from '../Row';
 import { joinLabel, Touchable } from '../Touchable';
 
 const MAX_DOT_COUNT = 4;
@@ -23,9 +21,15 @@ export interface DaySelection {
   onSelectDate: (date: IsoDate) => void;
 }
 
-// The calendar library memoizes its cells, so they read the selection from a context.
-export const DaySelectionContext = createContext<DaySelection | null>(null);
-DaySelectionContext.displayName = 'DaySelectionContext';
+interface CalendarDayValues extends DaySelection {
+  t: Translator;
+  today: IsoDate;
+  holidays: HolidayCalendar;
+}
+
+// The calendar library memoizes its cells, so they read everything from a context.
+export const CalendarDayContext = createContext<CalendarDayValues | null>(null);
+CalendarDayContext.displayName = 'CalendarDayContext';
 
 const WEEKEND_COLORS: Record<number, ColorName> = {
   0: 'danger',
@@ -39,19 +43,32 @@ export function getWeekdayColor(
   return WEEKEND_COLORS[weekday] ?? fallback;
 }
 
-function DayCell({ date, dayNumber }: { date: IsoDate; dayNumber: number }) {
+export function CalendarDay({ date: day }: { date?: DateData }) {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const { selectedDate, eventsByDate, onSelectDate } =
-    useRequiredContext(DaySelectionContext);
-  const isToday = useToday() === date;
-  const holiday = useAppState(state => state.holidays).getHoliday(date);
+  const { t, today, holidays, selectedDate, eventsByDate, onSelectDate } =
+    useRequiredContext(CalendarDayContext);
+  if (!day) {
+    return null;
+  }
+  const date = day.dateString;
+  const isToday = date === today;
   const isSelected = date === selectedDate;
+  const holiday = holidays.getHoliday(date);
   const events = eventsByDate?.get(date) ?? [];
   const categories = [...new Set(events.map(event => event.category))];
   const dayColor = holiday
     ? 'danger'
     : getWeekdayColor(getWeekday(date), 'text');
+  const number = (
+    <AppText
+      size="row"
+      color={isSelected ? 'onAccent' : dayColor}
+      isBold={isSelected || isToday}
+      isCompact
+    >
+      {day.day}
+    </AppText>
+  );
   return (
     <Touchable
       role="radio"
@@ -64,45 +81,50 @@ function DayCell({ date, dayNumber }: { date: IsoDate; dayNumber: number }) {
       onPress={() => onSelectDate(date)}
       style={styles.cell}
     >
-      <View
-        style={[
-          styles.number,
-          isToday && styles.today,
-          isSelected && styles.selected,
-        ]}
-      >
-        <AppText
-          size="row"
-          color={isSelected ? 'onAccent' : dayColor}
-          isBold={isSelected || isToday}
-          isCompact
+      {isToday || isSelected ? (
+        <View
+          style={[
+            styles.marker,
+            isToday && styles.today,
+            isSelected && styles.selected,
+          ]}
         >
-          {dayNumber}
-        </AppText>
-      </View>
-      <Row gap={2} style={styles.dots}>
-        {categories.slice(0, MAX_DOT_COUNT).map(category => (
-          <Dot key={category} color={category} size={6} />
-        ))}
-      </Row>
+          {number}
+        </View>
+      ) : (
+        number
+      )}
+      {categories.length > 0 && (
+        <View style={styles.dots}>
+          {categories.slice(0, MAX_DOT_COUNT).map(category => (
+            <Dot key={category} color={category} size={6} />
+          ))}
+        </View>
+      )}
     </Touchable>
   );
 }
 
-export function CalendarDay({ date }: { date?: DateData }) {
-  return date ? <DayCell date={date.dateString} dayNumber={date.day} /> : null;
-}
+export const DAY_HEIGHT = 45;
+
+const MARKER_SIZE = 34;
 
 const useStyles = createThemedStyles(colors => ({
-  cell: { alignSelf: 'stretch', minWidth: 0, alignItems: 'center' },
-  number: {
-    width: 34,
-    height: 34,
+  cell: {
+    alignSelf: 'stretch',
+    minWidth: 0,
+    height: DAY_HEIGHT,
+    paddingBottom: DAY_HEIGHT - MARKER_SIZE,
+    alignItems: 'center',
+  },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS,
   },
   today: { borderWidth: 1.5, borderColor: colors.primary },
   selected: { backgroundColor: colors.accent },
-  dots: { height: 11 },
+  dots: { position: 'absolute', bottom: 3, flexDirection: 'row', gap: 2 },
 }));

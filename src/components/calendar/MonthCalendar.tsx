@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import { MIN_TARGET_SIZE } from '../../constants/theme';
 import {
   getDayOfMonth,
   getMonthStart,
   getYearOfMonth,
   type MonthIndex,
 } from '../../domain/dates/month';
+import { useAppState, useToday } from '../../hooks/useAppStore';
 import { formatDate } from '../../i18n/dateText';
 import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
@@ -15,7 +15,8 @@ import { IconButton } from '../IconButton';
 import { Fill, Row } from '../Row';
 import {
   CalendarDay,
-  DaySelectionContext,
+  CalendarDayContext,
+  DAY_HEIGHT,
   getWeekdayColor,
   type DaySelection,
 } from './CalendarDay';
@@ -42,6 +43,8 @@ export function MonthCalendar({
   ...selection
 }: MonthCalendarProps) {
   const { t } = useTranslation();
+  const today = useToday();
+  const holidays = useAppState(state => state.holidays);
   const reiwaYear = getYearOfMonth(month) - YEAR_BEFORE_REIWA;
   const canMoveBy = (offset: number) =>
     firstMonth <= month + offset && month + offset <= lastMonth;
@@ -112,7 +115,7 @@ export function MonthCalendar({
           </Fill>
         ))}
       </Row>
-      <DaySelectionContext value={selection}>
+      <CalendarDayContext value={{ ...selection, t, today, holidays }}>
         <Calendar
           // `current` is read only on mount. Mid-month is the same month in every time zone.
           key={month}
@@ -129,7 +132,7 @@ export function MonthCalendar({
           theme={GRID_THEME}
           style={[styles.grid, isPicker && styles.sixWeeks]}
         />
-      </DaySelectionContext>
+      </CalendarDayContext>
     </View>
   );
 }
@@ -138,5 +141,5 @@ const styles = StyleSheet.create({
   weekdays: { paddingBottom: 4 },
   hidden: { display: 'none' },
   grid: { paddingLeft: 0, paddingRight: 0 },
-  sixWeeks: { minHeight: 6 * (MIN_TARGET_SIZE + 1) },
+  sixWeeks: { minHeight: 6 * DAY_HEIGHT },
 });

@@ -1,4 +1,5 @@
-import type { ComponentType } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useDeferredValue, type ComponentType } from 'react';
 import type { CompanyData } from '../../domain/company/companyData';
 import { useAppState } from '../../hooks/useAppStore';
 import { selectCompanyData } from '../../store/selectors';
@@ -7,12 +8,18 @@ export interface SelectedCompanyProps {
   companyData: CompanyData;
 }
 
-/** Makes a tab screen of `Content`. It draws nothing in the one render between deleting the last company and onboarding. */
+/**
+ * Makes a tab screen of `Content`. While the tab is hidden, it renders a change only after the
+ * visible screen has. It draws nothing between deleting the last company and onboarding.
+ */
 export function withSelectedCompany(
   Content: ComponentType<SelectedCompanyProps>,
 ) {
+  const MemoizedContent = memo(Content);
   return function SelectedCompanyScreen() {
-    const companyData = useAppState(selectCompanyData);
-    return companyData ? <Content companyData={companyData} /> : null;
+    const latestData = useAppState(selectCompanyData);
+    const deferredData = useDeferredValue(latestData);
+    const companyData = useIsFocused() ? latestData : deferredData;
+    return companyData ? <MemoizedContent companyData={companyData} /> : null;
   };
 }

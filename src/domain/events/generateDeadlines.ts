@@ -2,6 +2,7 @@ import type { Company } from '../company/company';
 import type { DateRange } from '../dates/isoDate';
 import { shiftDate } from '../holidays/businessDays';
 import type { HolidayCalendar } from '../holidays/holidayCalendar';
+import { isReplacedByPayrollStart } from '../procedures/payrollStart';
 import type { Procedure } from '../procedures/procedure';
 import { RULE_KEYS } from '../rules/ruleKeys';
 import { RULES } from '../rules/rules';
@@ -70,7 +71,9 @@ export function generateDeadlines(
   holidays: HolidayCalendar,
 ): Deadline[] {
   return [
-    ...generateRecurringDeadlines(company, years, holidays),
+    ...generateRecurringDeadlines(company, years, holidays).filter(
+      deadline => !isReplacedByPayrollStart(deadline, company, procedures),
+    ),
     ...procedures.flatMap(procedure =>
       generateProcedureDeadlines(procedure, holidays),
     ),

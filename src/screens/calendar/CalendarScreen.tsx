@@ -8,6 +8,7 @@ import {
   withSelectedCompany,
   type SelectedCompanyProps,
 } from '../../components/company/withSelectedCompany';
+import { ReadOnlyBanner } from '../../components/company/ReadOnlyBanner';
 import { YearStrip } from '../../components/company/YearStrip';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -84,6 +85,7 @@ function CalendarContent({ companyData }: SelectedCompanyProps) {
       <ScrollContent isEdgeToEdge>
         {hasSeveralCompanies && <CompanyStrip company={companyData.company} />}
         <YearStrip companyData={companyData} year={year} />
+        <ReadOnlyBanner companyId={companyData.company.id} />
         <View style={styles.calendar}>
           <MonthCalendar
             month={getMonth(selectedDate)}

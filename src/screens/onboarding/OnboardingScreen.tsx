@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
@@ -15,7 +15,6 @@ import { NEW_COMPANY_DRAFT } from '../../domain/company/companyDraft';
 import { useAppState } from '../../hooks/useAppStore';
 import { useRunAction, useSubmitAction } from '../../hooks/useRunAction';
 import { useServices } from '../../hooks/useServices';
-import { useIsDark } from '../../hooks/useTheme';
 import { getTranslator } from '../../i18n/i18n';
 import { addCompany } from '../../store/actions/companyActions';
 import { setLanguage } from '../../store/actions/settingsActions';
@@ -73,7 +72,6 @@ export function OnboardingScreen() {
         </>
       }
     >
-      <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
       <ScrollContent ref={form.scrollRef}>
         <Row gap={12}>
           <AppLogo size={48} />

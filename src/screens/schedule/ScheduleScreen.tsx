@@ -7,6 +7,7 @@ import {
   withSelectedCompany,
   type SelectedCompanyProps,
 } from '../../components/company/withSelectedCompany';
+import { ReadOnlyBanner } from '../../components/company/ReadOnlyBanner';
 import { YearStrip } from '../../components/company/YearStrip';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen, ScrollContent } from '../../components/Screen';
@@ -67,6 +68,7 @@ function ScheduleContent({ companyData }: SelectedCompanyProps) {
         progress={schedule.progress}
         onChange={setFilter}
       />
+      <ReadOnlyBanner companyId={companyData.company.id} />
       {isEmpty ? (
         <ScrollContent isEdgeToEdge>
           <EmptyState

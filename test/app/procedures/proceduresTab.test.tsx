@@ -79,7 +79,7 @@ test('procedures in progress come first by next deadline, then finished ones by 
   });
 
   const titles = screen
-    .getAllByRole('button', { name: /\d of \d done/ })
+    .getAllByRole('button', { name: /\d\/\d/ })
     .map(card => String(card.props.accessibilityLabel).split(',')[0]);
 
   expect(titles).toEqual(['Hire', 'Pay change', 'Dependant change', 'Bonus']);
