@@ -112,6 +112,14 @@ export const company = {
     label: 'More settings',
     help: 'Incorporation date, extensions, labour insurance, invoice number',
   },
+  newCompany: {
+    label: 'In its first or second year',
+    help: 'Adds the start-up filings and the short first year',
+    dateLabel: 'Incorporation date',
+    dateHelp:
+      'As registered. With capital of ¥10 million or more, a company owes consumption tax from its first year',
+    dateError: 'Choose the incorporation date',
+  },
   incorporatedOn: {
     label: 'Incorporation date (optional)',
     help: 'As registered. A new company gets its start-up filings and short first year',

@@ -4,6 +4,10 @@ export const home = {
   noNextDeadline: 'No upcoming deadline',
   progress: 'This year',
   upcoming: 'Upcoming',
+  open: 'To do',
+  showMore: 'Show more',
+  overdueCount_one: 'Plus {{count}} overdue',
+  overdueCount_other: 'Plus {{count}} overdue',
   seeAll: 'See all',
   empty: {
     title: 'Everything is done',
@@ -25,6 +29,8 @@ export const home = {
     cardTitle_one: '{{count}} deadline passed before you started',
     cardTitle_other: '{{count}} deadlines passed before you started',
     cardHint: 'Tick off the ones you have dealt with',
+    companiesHint_one: 'In {{count}} company',
+    companiesHint_other: 'Across {{count}} companies',
     title: 'Before you started',
     intro:
       'These were due before you added the company. Tick what is done. "Not done" puts a deadline on Home as overdue.',

@@ -138,6 +138,9 @@ export const pro = {
     title: 'Pro has ended, so reminders have stopped',
     message:
       'Calendar sync and the widget have stopped too. All your records are kept.',
+    readOnly_one: 'Your second company is now read-only.',
+    readOnly_other:
+      'The {{count}} companies after your first are now read-only.',
     renew: 'Renew Pro',
     dismiss: 'Dismiss',
   },

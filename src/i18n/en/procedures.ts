@@ -23,7 +23,7 @@ export const procedures = {
   types: {
     hire: {
       name: 'Hire',
-      hint: 'You take on an employee',
+      hint: 'You take on an employee or a director',
       recordTitle: 'Record a hire',
       dateLabel: 'Start date',
       dateHelp: 'The first day of employment, including any probation',
@@ -189,6 +189,10 @@ export const procedures = {
       option: '{{age}}',
       help: 'Care insurance changes at 40 and 65, the pension at 70 and health insurance at 75',
     },
+    isDirector: {
+      label: 'Joins as a director',
+      help: 'A paid, full-time director, who needs no labour insurance filing',
+    },
     employeeQuestions: {
       title: 'Questions about employees',
       hint: 'Skipped, as the company has no employees on this date',
@@ -213,6 +217,8 @@ export const procedures = {
   filings: {
     title: 'What to file',
     customTitle: 'Your deadline',
+    needsValidDate: 'Correct the date above to see the deadlines',
+    needsEndDate: 'Choose the last day of leave to see the deadlines',
     needsDate: 'Once the date is set, each deadline and its office appear here',
     none: 'These answers need no filing. Turn on any insurance that applies.',
     includesPayrollStart:
@@ -226,6 +232,8 @@ export const procedures = {
     showEvents: 'See which deadlines change',
     declined:
       'The company’s settings stay as they are, so its monthly and yearly deadlines may be wrong.',
+    demotedHire:
+      'This person starts before “{{title}}”, so the labour insurance registration moves here.',
     promotedHire:
       '“{{title}}” becomes the first employee, so the labour insurance registration is added there.',
   },

@@ -37,7 +37,7 @@ export const company = {
       count11: '年11回',
     },
     help: {
-      count0: '前期の消費税（国税分）が48万円以下なら、ありません',
+      count0: '前期の消費税（国税分）が48万円以下なら不要です',
       count1: '前期の消費税（国税分）が48万円超〜400万円なら年1回です',
       count3: '前期の消費税（国税分）が400万円超〜4,800万円なら年3回です',
       count11: '前期の消費税（国税分）が4,800万円超なら年11回です',
@@ -69,15 +69,15 @@ export const company = {
   switches: {
     withholdingSpecial: {
       label: '源泉所得税の納期の特例',
-      help: '税務署の承認を受けて、年2回にまとめて納付している',
+      help: '税務署の承認を受け、年2回で納付している',
     },
     residentSpecial: {
       label: '住民税の納期の特例',
-      help: '市区町村の承認を受けて、年2回にまとめて納付している',
+      help: '市区町村の承認を受け、年2回で納付している',
     },
     hasCorporateInterim: {
       label: '法人税の中間申告',
-      help: '前期の法人税が約20万円を超えると必要です。迷ったらオンのままに',
+      help: '前期の法人税が約20万円を超えると必要です。不明ならオンにしておきます',
     },
     hasWithholding: {
       label: '源泉所得税の納付',
@@ -112,14 +112,22 @@ export const company = {
     label: '詳しい設定',
     help: '設立日、申告期限の延長、労働保険、登録番号など',
   },
+  newCompany: {
+    label: '設立1期目・2期目の会社',
+    help: '設立の届出と、短い初年度を反映します',
+    dateLabel: '設立日',
+    dateHelp:
+      '登記上の設立日です。資本金1,000万円以上で設立した会社は、1期目から消費税の課税事業者です',
+    dateError: '設立日を選んでください',
+  },
   incorporatedOn: {
     label: '設立日（任意）',
     help: '登記上の設立日です。1期目の会社は、設立の届出と短い初年度が反映されます',
-    error: '設立日は、今日から1年後までの日付にしてください',
+    error: '1年以上先の日付は選べません',
   },
   overtimeAgreementStartsOn: {
     label: '36協定の起算日（任意）',
-    help: '残業についての労使協定の、有効期間の初日です。毎年その前日までに届け出ます',
+    help: '残業に関する労使協定が始まる日です。毎年その前日までに届け出ます',
     error: '今日から前後{{years}}年以内の日付にしてください',
   },
   registrationNumber: {
@@ -127,7 +135,8 @@ export const company = {
     help: 'Tと13桁の法人番号です。請求書アプリに引き継げます',
     errors: {
       format: 'Tに続けて13桁の数字を入力してください',
-      checkDigit: 'どこかの数字が違うようです。登録通知書と見比べてください',
+      checkDigit:
+        '番号に誤りがあるようです。登録通知書と照らし合わせてください',
     },
   },
   errors: {
@@ -141,7 +150,7 @@ export const company = {
       thisYear: '今期から',
       nextYear: '来期から',
       month: '月を指定する',
-      start: '最初から間違っていた',
+      start: '最初から（入力の訂正）',
     },
     fromDate: '{{date}}から',
     monthHint: '{{date}}分から',

@@ -28,7 +28,7 @@ export const event = {
   closure: {
     saturday: '土曜日',
     sunday: '日曜日',
-    newYear: '年末年始の閉庁日',
+    newYear: '年末年始',
     holiday: { sentence: '祝日（{{name}}）', brief: '祝日' },
   },
   shift: {

@@ -3,6 +3,9 @@ export const home = {
   noNextDeadline: '次の期限はありません',
   progress: '今期の進捗',
   upcoming: 'これからの期限',
+  open: '未完了の期限',
+  showMore: 'さらに表示',
+  overdueCount_other: 'ほかに期限超過 {{count}}件',
   seeAll: 'すべて見る',
   empty: {
     title: 'すべて完了しています',
@@ -23,11 +26,12 @@ export const home = {
   backfilled: {
     cardTitle_other: '登録前に過ぎた期限が{{count}}件あります',
     cardHint: '済んでいるものは、まとめて完了にできます',
+    companiesHint_other: '{{count}}社の合計です。会社ごとに確認できます',
     title: '登録前の期限',
     intro:
-      'キジツを使い始める前の期限です。済んでいれば完了に、まだなら「未対応」を押すと、期限超過としてホームに表示します。',
+      'キジツを使い始める前の期限です。済んでいるものは完了にしてください。「未対応」を押したものは、期限超過としてホームに表示します。',
     keep: '未対応',
-    kept: 'ホームに表示します',
+    kept: '期限超過としてホームに表示します',
     markAll_other: '{{count}}件すべてを完了にする',
     markedAll_other: '{{count}}件を完了にしました',
     emptyTitle: '確認が終わりました',
@@ -39,7 +43,7 @@ export const home = {
     cardHint: '今期の消費税の設定を確認してください',
     sheetTitle: '{{year}}の消費税',
     message:
-      '課税・免税の別と中間申告の回数は、年度ごとに変わることがあります。前期の申告がまだなら、申告のあとで確認してください。',
+      '課税か免税か、中間申告が何回かは、年度ごとに変わることがあります。前期の申告がまだなら、申告のあとで確認してください。',
     confirm: 'この内容で確定する',
     later: 'あとで',
   },

@@ -14,14 +14,14 @@ export const procedures = {
   noFilings: '届出なし',
   moreFilings_other: 'ほか{{count}}件',
   empty: {
-    title: '届出の多くは5日か10日が期限です',
+    title: '多くの届出は5日〜10日以内が期限です',
     message:
       '入社や退職があったら、上から選んで日付を入れるだけ。必要な届出・提出先・期限がここに並びます。',
   },
   types: {
     hire: {
       name: '入社',
-      hint: '従業員を雇ったとき',
+      hint: '従業員を雇うときや、役員が加わるとき',
       recordTitle: '入社を記録',
       dateLabel: '入社日',
       dateHelp: '試用期間も含めた、雇用の初日です',
@@ -81,7 +81,7 @@ export const procedures = {
       hint: '40・65・70・75歳になるとき',
       recordTitle: '年齢到達を記録',
       dateLabel: 'その年齢になる誕生日',
-      dateHelp: '生まれた年ではなく、その年齢を迎える年の誕生日です',
+      dateHelp: '生年月日ではなく、その年齢を迎える日を選びます',
     },
     office_change: {
       name: '移転・名称変更',
@@ -172,12 +172,16 @@ export const procedures = {
       placeholder: '例：固定資産税 第1期',
       help: '通知やカレンダー、ウィジェットにも表示されます',
     },
-    category: '分類',
+    category: '区分',
     endDate: { label: '休業の最終日', help: '未定なら、予定の日を選びます' },
     age: {
       label: '迎える年齢',
       option: '{{age}}歳',
       help: '40歳と65歳は介護保険、70歳は厚生年金、75歳は健康保険が変わります',
+    },
+    isDirector: {
+      label: '役員として加わる',
+      help: '報酬のある常勤の役員。労働保険は対象外です',
     },
     employeeQuestions: {
       title: '従業員についての質問',
@@ -201,18 +205,22 @@ export const procedures = {
   filings: {
     title: '必要な届出',
     customTitle: '追加する期限',
+    needsValidDate: '上の日付を直すと、期限がここに並びます',
+    needsEndDate: '休業の最終日を選ぶと、期限がここに並びます',
     needsDate: '日付を選ぶと、期限がここに並びます',
-    none: 'この内容では、必要な届出はありません。当てはまる保険があれば、オンにしてください。',
+    none: 'この内容では、必要な届出はありません。加入している保険があれば、オンにしてください。',
     includesPayrollStart: '初めての給与のため「給与の支払開始」も記録します',
   },
   profileChange: {
-    label: '会社の設定も合わせる',
+    label: '会社の設定も更新する',
     help: '「給与を払っている人」を変更し、毎月・毎年の期限に反映します',
     from: '{{start}}から',
     range: '{{start}}〜{{end}}',
     showEvents: '変わる期限を見る',
     declined:
       '会社の設定は変わりません。毎月・毎年の期限が実際と合わなくなることがあります。',
+    demotedHire:
+      '「{{title}}」より先の入社になるため、労働保険に加入する届出をこちらに移します。',
     promotedHire:
       '「{{title}}」が最初の従業員になるため、労働保険に加入する届出をそちらに追加します。',
   },
@@ -227,7 +235,7 @@ export const procedures = {
       title: '会社の設定と合っていません',
       message:
         '「給与を払っている人」にこの手続きが反映されていないため、毎月・毎年の期限が実際と違うことがあります。',
-      action: '会社の設定を合わせる',
+      action: '会社の設定を更新する',
     },
   },
   deletion: {
@@ -238,7 +246,7 @@ export const procedures = {
     done: '手続きを削除しました',
   },
   missing: {
-    title: 'この手続きはなくなりました',
+    title: 'この手続きは見つかりません',
     message: '手続きか、その会社が削除されています',
     action: '一覧に戻る',
   },

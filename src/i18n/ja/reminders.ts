@@ -9,11 +9,11 @@ export const reminders = {
     title: '通知する時刻',
     note: '1時間単位で選べます。この端末の時刻で通知します',
   },
-  unlock: 'Proで期限の前に通知する',
+  unlock: 'Proで通知を受け取る',
   none: {
     done: '完了しているため、通知しません',
     backfilled: '登録前の期限は通知しません',
-    past: '通知できる日時はすべて過ぎました',
+    past: '通知する日時は、すべて過ぎています',
   },
   off: {
     title: '通知がオフになっています',
@@ -25,7 +25,7 @@ export const reminders = {
     action: '通知を許可する',
   },
   outOfDate: {
-    title: 'リマインダーを更新できていません',
+    title: 'リマインダーを更新できませんでした',
     message: '最新の変更を端末に登録できませんでした。',
   },
   openSettings: '端末の設定を開く',
@@ -38,7 +38,7 @@ export const reminders = {
     due: '{{date}}まで・{{countdown}}',
     summary: '{{eventCount}}件の期限：{{companies}}',
     openApp: {
-      title: 'キジツを開いて、通知を続けましょう',
+      title: '通知を続けるには、キジツを開いてください',
       body: '近づいている期限があります。アプリを開くと、この先のリマインダーが設定されます。',
     },
   },
@@ -72,7 +72,7 @@ export const reminders = {
       action: 'アクセスを許可する',
     },
     outOfDate: {
-      title: 'カレンダーを更新できていません',
+      title: 'カレンダーを更新できませんでした',
       message: '次にアプリを開いたときに、もう一度同期します。',
     },
   },

@@ -1,7 +1,7 @@
 export const schedule = {
   statusLabel: '状態で絞り込む',
   statuses: { open: '未完了', done: '完了', all: 'すべて' },
-  categoryLabel: '種類で絞り込む',
+  categoryLabel: '区分で絞り込む',
   allCategories: 'すべて',
   earlierYears: '前期までの未完了',
   monthProgress: '{{doneCount}}/{{totalCount}} 完了',
@@ -11,7 +11,7 @@ export const schedule = {
     title: '該当する期限はありません',
     open: 'この条件の期限は、すべて完了しています',
     done: '完了にした期限が、ここに並びます',
-    all: 'この年度に、この種類の期限はありません',
+    all: 'この年度に、この区分の期限はありません',
     action: '絞り込みを解除',
   },
   emptyDay: {

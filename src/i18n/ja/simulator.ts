@@ -4,17 +4,17 @@ export const simulator = {
     taxableIncome: {
       label: '課税所得',
       shortLabel: '所得',
-      help: '税引前の利益が目安です。赤字の場合は0を入力します。',
+      help: '税引前の利益が目安です。赤字の場合は0を入力します',
     },
     sales: {
       label: '課税売上高',
       shortLabel: '売上',
-      help: 'この年度の売上のうち、消費税がかかるものの合計です。',
+      help: 'この年度の売上のうち、消費税がかかるものの合計です',
     },
     purchases: {
       label: '課税仕入高',
       shortLabel: '仕入',
-      help: '仕入・経費・設備の合計です。給与や保険料は含めません。',
+      help: '仕入・経費・設備の合計です。給与や保険料は含めません',
     },
   },
   amountErrors: {
@@ -31,11 +31,11 @@ export const simulator = {
     upTo10m: '1,000万円以下',
     over10m: '1,000万円超 1億円以下',
     over10mQuestion: '資本金が1,000万円を超える',
-    over10mHelp: 'ちょうど1,000万円の場合はオフにします。',
+    over10mHelp: 'ちょうど1,000万円の場合はオフにします',
   },
   taxIncluded: {
     label: '税込の金額で入力する',
-    help: '売上と仕入が消費税込みの場合はオンにします。',
+    help: '売上と仕入が消費税込みの場合はオンにします',
     shortLabel: '売上・仕入の金額',
     included: '税込',
     excluded: '税抜',

@@ -60,6 +60,7 @@ export const hiringRules = {
     counting: 'The 10th of the month after their first day, {{date}}.',
     notes: [
       'It covers staff who work at least 20 hours a week (10 from October 2028) and are expected to stay 31 days or more. Daytime students are normally excluded.',
+      'If they are the first person it covers at the company, also register the workplace (適用事業所設置届) within 10 days of their first day.',
     ],
     lateNote:
       'You can still enrol them from their first day. Hello Work may ask for wage and attendance records and a written reason, so check with them and file.',

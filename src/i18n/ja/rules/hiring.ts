@@ -11,7 +11,7 @@ import {
 export const hiringRules = {
   social_enrolment: {
     title: '健康保険・厚生年金 資格取得届',
-    explanation: '入社した人を、健康保険と厚生年金に加入させる届出です。',
+    explanation: '入社した人が、健康保険と厚生年金に加入するための届出です。',
     office: PENSION_OFFICE,
     timeLimit: '5日以内',
     counting: '入社日の{{date}}を1日目として5日です。',
@@ -51,12 +51,13 @@ export const hiringRules = {
   },
   employment_enrolment: {
     title: '雇用保険 資格取得届',
-    explanation: '入社した人を、雇用保険に加入させる届出です。',
+    explanation: '入社した人が、雇用保険に加入するための届出です。',
     office: HELLO_WORK_OFFICE,
     timeLimit: '翌月10日まで',
     counting: '入社日の{{date}}が属する月の、翌月10日です。',
     notes: [
       '週20時間以上（2028年10月からは10時間以上）働き、31日以上の雇用が見込まれる人が対象です。昼間の学生は原則として対象外です。',
+      '会社で初めての加入者なら、雇い入れた日の翌日から10日以内に適用事業所設置届も提出します。',
     ],
     lateNote:
       '期限後でも、入社日にさかのぼって加入できます。賃金台帳や出勤簿、遅れた理由書を求められることがあるため、ハローワークに確認して提出しましょう。',
@@ -71,7 +72,7 @@ export const hiringRules = {
   labour_registration: {
     title: '労働保険 保険関係成立届',
     explanation:
-      '初めて従業員を雇ったときに、会社を労働保険に加入させる届出です。',
+      '初めて従業員を雇ったときに、会社が労働保険に加入するための届出です。',
     office: LABOUR_STANDARDS_OFFICE,
     timeLimit: '10日以内',
     counting: '雇い入れた{{date}}の翌日から数えて10日です。',
