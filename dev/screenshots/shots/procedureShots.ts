@@ -64,6 +64,18 @@ export const shots: Shot[] = [
     open: openProcedures,
   },
   {
+    name: 'procedures-director-hire',
+    scenario: 'just-installed',
+    open: async app => {
+      await fillForm(app, 'hire', '2027-01-18');
+      await click(
+        app.page,
+        app.t('procedures.form.isDirector.label'),
+        'switch',
+      );
+    },
+  },
+  {
     name: 'procedures-nobody-paid',
     scenario: 'nobody-paid',
     open: openProcedures,

@@ -110,12 +110,17 @@ export function ProfileChangeOffer(props: ProfileChangeOfferProps) {
     <>
       {plan.scopeChanges.length > 0 && <ScopeChanges {...props} />}
       {isAccepted &&
-        plan.promotedHires.map(hire => (
+        [...plan.promotedHires, ...plan.demotedHires].map(hire => (
           <Notice
             key={hire.id}
-            message={t('procedures.profileChange.promotedHire', {
-              title: getProcedureTitle(t, hire),
-            })}
+            message={t(
+              plan.promotedHires.includes(hire)
+                ? 'procedures.profileChange.promotedHire'
+                : 'procedures.profileChange.demotedHire',
+              {
+                title: getProcedureTitle(t, hire),
+              },
+            )}
           />
         ))}
     </>

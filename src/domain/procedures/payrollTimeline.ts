@@ -7,6 +7,7 @@ import {
 import { applyProfileChanges, getProfileAt } from '../company/profileHistory';
 import { taxProfileSchema } from '../company/taxProfile';
 import { addDays, type IsoDate } from '../dates/isoDate';
+import { isEmployeeHire } from './hires';
 import type { Procedure } from './procedure';
 
 /** The days on which "Who is paid?" gets another answer. */
@@ -54,10 +55,10 @@ function getScopeAfter(
   procedure: Procedure,
   scope: PayrollScope,
 ): PayrollScope {
-  if (procedure.type === 'hire') {
+  const endedScope = procedure.type === 'separation' ? 'employees' : 'nobody';
+  if (isEmployeeHire(procedure)) {
     return 'employees';
   }
-  const endedScope = procedure.type === 'separation' ? 'employees' : 'nobody';
   return scope === endedScope ? 'directors' : scope;
 }
 
@@ -140,7 +141,7 @@ export function getPayrollEffects(
         scope = getScopeAfter(procedure, scope);
       } else if (scope !== storedScope) {
         const hasEmployees = hadEmployees || scope === 'employees';
-        if (procedure.type === 'hire' && !hasEmployees) {
+        if (isEmployeeHire(procedure) && !hasEmployees) {
           firstHireIds.push(procedure.id);
         }
         scope = getScopeAfter(procedure, scope);

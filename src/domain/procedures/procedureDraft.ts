@@ -2,6 +2,7 @@ import { isWithinDateLimit } from '../dates/dateLimit';
 import type { IsoDate } from '../dates/isoDate';
 import type { Category } from '../rules/ruleKeys';
 import { validateName, type NameError } from '../text';
+import { DIRECTOR_OPTIONS, isDirectorHire } from './hires';
 import {
   procedureSchema,
   type Procedure,
@@ -25,6 +26,8 @@ export interface ProcedureDraft extends Partial<ProcedureOptions> {
   title: string;
   category: Category;
   age: ProcedureOfType<'age_threshold'>['age'];
+  /** Overrides a hire's options with `DIRECTOR_OPTIONS`. */
+  isDirector: boolean;
 }
 
 export function createEmptyDraft(
@@ -40,19 +43,28 @@ export function createEmptyDraft(
     title: '',
     category: 'annual',
     age: 40,
+    isDirector: false,
   };
 }
 
-/** A saved option that equals its default counts as unset. `records` must exclude `procedure`. */
+/** A saved option that equals its default or that `isDirector` sets counts as unset. `records` must exclude `procedure`. */
 export function createProcedureDraft(
   records: ProcedureRecords,
   procedure: Procedure,
 ): ProcedureDraft {
   const { id, type, date } = procedure;
-  const draft: ProcedureDraft = { ...createEmptyDraft(id, type), ...procedure };
+  const isDirector = isDirectorHire(procedure);
+  const draft: ProcedureDraft = {
+    ...createEmptyDraft(id, type),
+    ...procedure,
+    isDirector,
+  };
   const defaults = getDefaultOptions(records, type, date);
   for (const field of OPTION_FIELDS) {
-    if (draft[field] === defaults[field]) {
+    if (
+      draft[field] === defaults[field] ||
+      (isDirector && field in DIRECTOR_OPTIONS)
+    ) {
       delete draft[field];
     }
   }
@@ -125,6 +137,7 @@ export function parseProcedureDraft(
   const values = {
     ...getDefaultOptions(records, draft.type, draft.date ?? today),
     ...draft,
+    ...(draft.isDirector && DIRECTOR_OPTIONS),
   };
   const createProcedure = (personName: string, title: string) =>
     procedureSchema.parse({ ...values, personName, title });

@@ -3,6 +3,7 @@ import { hasPayroll } from '../company/payroll';
 import { getProfileAt } from '../company/profileHistory';
 import { addDays, isInRange, type IsoDate } from '../dates/isoDate';
 import { getMonth, getMonthEnd, getMonthStart } from '../dates/month';
+import { isEmployeeHire } from './hires';
 import type { ProcedureType } from './procedure';
 import type { ProcedureRecords } from './procedurePlan';
 
@@ -37,7 +38,8 @@ export function hasRecentEmployees(company: Company, date: IsoDate): boolean {
   );
 }
 
-function isFirstHire(
+/** Whether `records`, which must exclude the hire itself, have no employee before a hire on `date`. */
+export function isFirstHire(
   { company, procedures }: ProcedureRecords,
   date: IsoDate,
 ): boolean {
@@ -46,7 +48,7 @@ function isFirstHire(
     endDate: date,
   };
   const hasEarlierHire = procedures.some(
-    other => other.type === 'hire' && isInRange(other.date, monthToDate),
+    other => isEmployeeHire(other) && isInRange(other.date, monthToDate),
   );
   return (
     !getProfileAt(company, date).hasEmployees ||

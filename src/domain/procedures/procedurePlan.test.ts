@@ -15,6 +15,7 @@ import { applyCompanyEdit } from '../company/companyEdit';
 import { getProfileAt } from '../company/profileHistory';
 import type { TaxProfile } from '../company/taxProfile';
 import type { IsoDate } from '../dates/isoDate';
+import { DIRECTOR_OPTIONS, listFirstHires } from './hires';
 import {
   applyPlan,
   hasProfileMismatch,
@@ -193,3 +194,65 @@ test.each([
     expect(hasProfileMismatch(data, hire)).toBe(expected);
   },
 );
+
+function listFirstHireIds({ procedures }: CompanyData): string[] {
+  return listFirstHires(procedures).map(hire => hire.id);
+}
+
+describe.each([
+  { name: 'the later hire', data: DIRECTORS },
+  {
+    name: 'the company form',
+    data: editProfile(DIRECTORS, { hasEmployees: true }, '2027-05-01'),
+  },
+])('a first hire before another, with employees set by $name', ({ data }) => {
+  const hired = saveProcedures(data, buildFirstHire('2027-05-20'), {
+    ...buildFirstHire('2027-05-10'),
+    id: 'earlier',
+  });
+
+  test('becomes the only first hire', () => {
+    expect(listFirstHireIds(hired)).toEqual(['earlier']);
+  });
+
+  test('makes the other the first hire again when it is deleted', () => {
+    expect(listFirstHireIds(deleteProcedure(hired, 'earlier'))).toEqual([
+      'hire',
+    ]);
+  });
+});
+
+test('a first hire after a last separation stays one when an earlier hire is recorded', () => {
+  const data = saveProcedures(
+    DIRECTORS,
+    buildFirstHire('2027-05-20'),
+    buildLastSeparation('2027-05-19'),
+    { ...buildFirstHire('2027-02-01'), id: 'earlier' },
+  );
+
+  expect(listFirstHireIds(data)).toEqual(['hire', 'earlier']);
+});
+
+test('an earlier uninsured hire does not remove the employment insurance registration', () => {
+  const { events } = saveProcedures(
+    DIRECTORS,
+    buildFirstHire('2027-05-20'),
+    buildProcedure('hire', '2027-05-10', {
+      id: 'earlier',
+      isFirstEmployee: true,
+    }),
+  );
+
+  expect(events.map(event => event.ruleKey)).toContain(
+    'employment_office_registration',
+  );
+});
+
+test('a director who joins a company that pays nobody makes it pay directors only', () => {
+  const { company } = saveProcedures(
+    NOBODY,
+    buildProcedure('hire', '2027-05-10', DIRECTOR_OPTIONS),
+  );
+
+  expect(company).toMatchObject({ hasPaidDirector: true, hasEmployees: false });
+});

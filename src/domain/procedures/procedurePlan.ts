@@ -4,6 +4,8 @@ import {
   regenerateEvents,
   type GenerationContext,
 } from '../events/regenerateEvents';
+import { listDemotedHires, listSucceedingHires } from './firstHires';
+import { isEmployeeHire } from './hires';
 import {
   applyScopeChanges,
   getPayrollEffects,
@@ -20,6 +22,8 @@ export interface ProcedurePlan extends ProcedureReplacement {
   scopeChanges: ScopeChange[];
   /** The retained hires that become first hires with the profile change. */
   promotedHires: Procedure[];
+  /** The retained first hires that the added hire precedes. */
+  demotedHires: Procedure[];
 }
 
 /** The id of the start of pay that is recorded with a hire at a company that paid nobody. */
@@ -50,14 +54,19 @@ function createPlan(
     company,
     replacement,
   );
-  const promotedHires = replacement.retained.flatMap(procedure =>
-    procedure.type === 'hire' &&
-    !procedure.isFirstEmployee &&
-    firstHireIds.includes(procedure.id)
-      ? [{ ...procedure, isFirstEmployee: true }]
-      : [],
+  const changedCompany = applyScopeChanges(company, scopeChanges);
+  const succeedingHires = listSucceedingHires(changedCompany, replacement);
+  const promotedHires = replacement.retained
+    .filter(isEmployeeHire)
+    .filter(hire => !hire.isFirstEmployee)
+    .filter(
+      hire => firstHireIds.includes(hire.id) || succeedingHires.includes(hire),
+    )
+    .map(hire => ({ ...hire, isFirstEmployee: true }));
+  const demotedHires = listDemotedHires(changedCompany, replacement).map(
+    hire => ({ ...hire, isFirstEmployee: false }),
   );
-  return { ...replacement, scopeChanges, promotedHires };
+  return { ...replacement, scopeChanges, promotedHires, demotedHires };
 }
 
 export function planDeletion(
@@ -137,10 +146,12 @@ export function applyPlan(
   { updatesProfile }: PlanOptions,
   context: GenerationContext,
 ): CompanyData {
-  const promotedHires = updatesProfile ? plan.promotedHires : [];
+  const changedHires = updatesProfile
+    ? [...plan.promotedHires, ...plan.demotedHires]
+    : [];
   const retained = plan.retained.map(
     procedure =>
-      promotedHires.find(({ id }) => id === procedure.id) ?? procedure,
+      changedHires.find(({ id }) => id === procedure.id) ?? procedure,
   );
   const company = updatesProfile
     ? applyScopeChanges(data.company, plan.scopeChanges)

@@ -88,6 +88,15 @@ function FilingRow({ deadline, customTitle }: FilingRowProps) {
   );
 }
 
+/** Why the form has no plan yet. */
+function getPlaceholderKey({ draft, getError }: ProcedureForm) {
+  const errors = [getError('date'), getError('endDate')];
+  if (errors.some(error => error !== null && error !== 'required')) {
+    return 'needsValidDate';
+  }
+  return draft.date === null ? 'needsDate' : 'needsEndDate';
+}
+
 /** The filings that the form's current answers give. */
 export function FilingTimeline({ form }: { form: ProcedureForm }) {
   const { t } = useTranslation();
@@ -105,7 +114,7 @@ export function FilingTimeline({ form }: { form: ProcedureForm }) {
       {!plan && (
         <Notice
           icon="calendar-cursor-outline"
-          message={t('procedures.filings.needsDate')}
+          message={t(`procedures.filings.${getPlaceholderKey(form)}`)}
         />
       )}
       {plan && deadlines.length === 0 && (

@@ -7,6 +7,7 @@ import {
   listQuestions,
   type Question,
 } from '../../components/procedures/procedureForms';
+import { DIRECTOR_OPTIONS } from '../../domain/procedures/hires';
 import type { ProcedureForm } from './useProcedureForm';
 
 /**
@@ -16,7 +17,9 @@ import type { ProcedureForm } from './useProcedureForm';
 export function OptionSwitches({ form }: { form: ProcedureForm }) {
   const { t } = useTranslation();
   const { draft, options, hasEmployees } = form;
-  const questions = listQuestions(draft.type, options);
+  const questions = listQuestions(draft.type, options).filter(
+    ({ field }) => !(draft.isDirector && field in DIRECTOR_OPTIONS),
+  );
   const [isExpanded, setIsExpanded] = useState(() =>
     questions.some(
       ({ field, needsEmployees }) => needsEmployees && draft[field],
@@ -40,6 +43,14 @@ export function OptionSwitches({ form }: { form: ProcedureForm }) {
 
   return (
     <>
+      {draft.type === 'hire' && (
+        <SwitchField
+          label={t('procedures.form.isDirector.label')}
+          help={t('procedures.form.isDirector.help')}
+          value={draft.isDirector}
+          onChange={isDirector => form.updateDraft({ isDirector })}
+        />
+      )}
       {questions
         .filter(question => !foldedQuestions.includes(question))
         .map(renderSwitch)}
