@@ -33,6 +33,13 @@ export const shots: Shot[] = [
     },
   },
   {
+    name: 'onboarding-new-company',
+    open: async ({ page, t }) => {
+      await click(page, t('company.newCompany.label'), 'switch');
+      await click(page, t('company.create'));
+    },
+  },
+  {
     name: 'date-picker',
     open: async ({ page, t }) => {
       await click(page, t('company.more.label'));

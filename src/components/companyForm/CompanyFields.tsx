@@ -9,6 +9,7 @@ import { TextField } from '../forms/TextField';
 import { ConsumptionFields } from './ConsumptionFields';
 import { MonthGrid } from './MonthGrid';
 import { MoreSettingsFields } from './MoreSettingsFields';
+import { NewCompanyFields } from './NewCompanyFields';
 import { ProfileSwitch } from './ProfileSwitch';
 import type { CompanyForm } from './useCompanyForm';
 
@@ -50,6 +51,7 @@ export function CompanyFields({ form }: { form: CompanyForm }) {
           onChange={yearEndMonth => updateDraft({ yearEndMonth })}
         />
       </Field>
+      {form.asksIfNewCompany && <NewCompanyFields form={form} />}
       <ConsumptionFields value={draft} onChange={updateDraft} />
       <SegmentedField
         label={t('company.payroll.label')}

@@ -39,7 +39,9 @@ export function MoreSettingsFields({ form }: { form: CompanyForm }) {
   const { draft } = form;
   return (
     <>
-      <OptionalDate form={form} field="incorporatedOn" />
+      {!form.isNewCompany && (
+        <OptionalDate form={form} field="incorporatedOn" />
+      )}
       {hasPayroll(draft) && (
         <>
           <ProfileSwitch form={form} field="hasWithholding" />

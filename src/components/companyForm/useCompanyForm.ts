@@ -31,14 +31,31 @@ export function useCompanyForm(initialValues: CompanyDraft) {
   const [checkedFields, setCheckedFields] = useState<ErrorField[]>([]);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
-  const { input, errors } = parseCompanyDraft(draft, initialDraft, today);
+  const [isNewCompany, setIsNewCompany] = useState(false);
+  const parsed = parseCompanyDraft(draft, initialDraft, today);
+  const lacksIncorporationDate = isNewCompany && draft.incorporatedOn === null;
+  const input = lacksIncorporationDate ? null : parsed.input;
+  const errors = {
+    ...parsed.errors,
+    incorporatedOn: lacksIncorporationDate
+      ? ('required' as const)
+      : parsed.errors.incorporatedOn,
+  };
+
+  function updateDraft(changes: Partial<CompanyDraft>) {
+    setDraft(current => ({ ...current, ...changes }));
+  }
 
   /** Returns the input if it is valid. Otherwise shows the errors and returns null. */
   function validateForm(): CompanyInput | null {
     if (input === null) {
       setIsSubmitted(true);
       showToast({ tone: 'error', message: t('company.errors.summary') });
-      if (errors.name || errors.yearEndMonth) {
+      if (
+        errors.name ||
+        errors.yearEndMonth ||
+        (isNewCompany && errors.incorporatedOn)
+      ) {
         scrollRef.current?.scrollTo({ y: 0 });
       } else if (
         errors.registrationNumberText ||
@@ -60,8 +77,16 @@ export function useCompanyForm(initialValues: CompanyDraft) {
     scrollRef,
     setIsExpanded,
     validateForm,
-    updateDraft: (changes: Partial<CompanyDraft>) =>
-      setDraft(current => ({ ...current, ...changes })),
+    updateDraft,
+    /** False once the company has an incorporation date, which is then under "More settings". */
+    asksIfNewCompany: initialDraft.incorporatedOn === null,
+    isNewCompany,
+    setIsNewCompany: (isOn: boolean) => {
+      setIsNewCompany(isOn);
+      if (!isOn) {
+        updateDraft({ incorporatedOn: null });
+      }
+    },
     /** Shows the field's error from now on. A text field calls it on blur. */
     checkField: (field: ErrorField) =>
       setCheckedFields(fields => [...fields, field]),

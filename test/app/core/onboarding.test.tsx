@@ -70,3 +70,40 @@ test('a chosen language outlasts a restart', async () => {
     screen.getByRole('button', { name: '期限を作成する' }),
   ).toBeOnTheScreen();
 });
+
+test('a new company is asked for its incorporation date without opening "More settings"', async () => {
+  const services = await renderApp();
+
+  await createCompanyThroughOnboarding(async () => {
+    await press('In its first or second year', 'switch');
+    await press(/^Incorporation date/);
+    await press('Tue 5 Jan 2027', 'radio');
+  });
+
+  const { companies } = await readSavedData(services);
+  expect(companies[0]?.fiscalYears[0]?.startDate).toBe('2027-01-05');
+});
+
+test('a new company cannot be saved without its incorporation date', async () => {
+  await renderApp();
+
+  await createCompanyThroughOnboarding(() =>
+    press('In its first or second year', 'switch'),
+  );
+
+  expect(screen.getByText('Choose the incorporation date')).toBeOnTheScreen();
+});
+
+test('turning the new company switch off drops the incorporation date', async () => {
+  const services = await renderApp();
+
+  await createCompanyThroughOnboarding(async () => {
+    await press('In its first or second year', 'switch');
+    await press(/^Incorporation date/);
+    await press('Tue 5 Jan 2027', 'radio');
+    await press('In its first or second year', 'switch');
+  });
+
+  const { companies } = await readSavedData(services);
+  expect(companies[0]?.company.incorporatedOn).toBeNull();
+});
