@@ -5,6 +5,25 @@ import type { TaxEvent } from '../../domain/events/taxEvent';
 import { getReformNotes } from '../../domain/rules/reformNotes';
 import { useToday } from '../../hooks/useAppStore';
 import { formatDate } from '../../i18n/dateText';
+import type { Translator } from '../../i18n/i18n';
+
+/** The texts of the event's reform notes by heading, so that no heading appears twice. */
+function groupReformTexts(
+  t: Translator,
+  event: TaxEvent,
+): Map<string, string[]> {
+  const textsByTitle = new Map<string, string[]>();
+  for (const { key, kind, effectiveOn } of getReformNotes(event)) {
+    const title = t(`detail.reform.${kind}`, {
+      month: formatDate(t, effectiveOn, 'yearMonth'),
+    });
+    textsByTitle.set(title, [
+      ...(textsByTitle.get(title) ?? []),
+      t(`reformNotes.${key}`),
+    ]);
+  }
+  return textsByTitle;
+}
 
 /** What to do now about a late event, and the reforms that concern the event's period. */
 export function EventNotices({ event }: { event: TaxEvent }) {
@@ -22,15 +41,13 @@ export function EventNotices({ event }: { event: TaxEvent }) {
       {timing.state === 'backfilled' && (
         <Notice icon="history" message={t('detail.backfilled')} />
       )}
-      {getReformNotes(event).map(({ key, kind, effectiveOn }) => (
+      {[...groupReformTexts(t, event)].map(([title, texts]) => (
         <Notice
-          key={key}
+          key={title}
           tone="warning"
           icon="bullhorn-outline"
-          title={t(`detail.reform.${kind}`, {
-            month: formatDate(t, effectiveOn, 'yearMonth'),
-          })}
-          message={t(`reformNotes.${key}`)}
+          title={title}
+          message={texts.join('\n\n')}
         />
       ))}
     </>

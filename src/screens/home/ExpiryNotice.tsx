@@ -11,12 +11,17 @@ export function ExpiryNotice() {
   const runAction = useRunAction();
   const { openPaywall } = usePaywall();
   const isVisible = useAppState(state => state.data.device.hasExpiryNotice);
+  const readOnlyCount = useAppState(state => state.data.companies.length - 1);
+  const sentences = [t('pro.expiry.message')];
+  if (readOnlyCount > 0) {
+    sentences.push(t('pro.expiry.readOnly', { count: readOnlyCount }));
+  }
   return isVisible ? (
     <Notice
       tone="warning"
       icon="bell-off-outline"
       title={t('pro.expiry.title')}
-      message={t('pro.expiry.message')}
+      message={sentences.join('\n')}
       actions={[
         {
           label: t('pro.expiry.renew'),

@@ -38,6 +38,14 @@ async function markFirstEventDone() {
   await press(checkbox?.props.accessibilityLabel, 'checkbox');
 }
 
+test('the expiry notice says that the other companies are read-only', async () => {
+  await renderExpiredApp();
+
+  expect(
+    screen.getByText(/Your second company is now read-only/),
+  ).toBeOnTheScreen();
+});
+
 test('a subscription from an earlier install is granted at launch', async () => {
   const services = await createTestServices({ companies: buildCompanies(1) });
   services.billing.isSubscribed = true;

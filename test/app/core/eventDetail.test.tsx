@@ -32,6 +32,12 @@ test('a reform note appears on the period that it concerns', async () => {
   ).toBeOnTheScreen();
 });
 
+test('reform notes that begin in the same month share one heading', async () => {
+  await openDetail(REPORTS);
+
+  expect(screen.getAllByText('Tax reform (from January 2027)')).toHaveLength(1);
+});
+
 test('a filing window says that it is open', async () => {
   await openDetail(/^Labour insurance annual renewal/, {
     today: '2027-06-21',

@@ -36,6 +36,14 @@ test('an overdue deadline shows how many days late it is', async () => {
   expect(screen.getByText('Overdue 7 days')).toBeOnTheScreen();
 });
 
+test('the header counts the overdue deadlines', async () => {
+  await renderApp({
+    companies: [buildCompanyData({ setupDate: '2027-01-01' })],
+  });
+
+  expect(screen.getByText('Plus 1 overdue')).toBeOnTheScreen();
+});
+
 test('Japanese countdowns read あと1日', async () => {
   await renderApp({ language: 'ja', companies: [buildCompanyData()] });
 
