@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../App';
+import type { CompanyData } from '../src/domain/company/companyData';
 import type { IsoDate } from '../src/domain/dates/isoDate';
 import type { Language } from '../src/domain/language';
 import type { AppData } from '../src/store/appData';
@@ -69,14 +70,20 @@ export async function restartApp(services: FakeServices): Promise<void> {
   await launchApp(services);
 }
 
-type Role = 'button' | 'radio' | 'checkbox' | 'switch' | 'tab';
+export type Role = 'button' | 'radio' | 'checkbox' | 'switch' | 'tab';
 
-/** Presses the one visible control with this role and accessible name. */
+let lastPressTimeMs = 0;
+
+/** Presses the one visible control with this role and accessible name, `delayMs` after the last press and at the same point. */
 export async function press(
   name: string | RegExp,
   role: Role = 'button',
+  delayMs = 1000,
 ): Promise<void> {
-  await fireEvent.press(screen.getByRole(role, { name }));
+  lastPressTimeMs += delayMs;
+  await fireEvent.press(screen.getByRole(role, { name }), {
+    timeStamp: lastPressTimeMs,
+  });
   await runAndFlush();
 }
 
@@ -109,4 +116,15 @@ export async function readSavedData(services: FakeServices): Promise<AppData> {
     );
   }
   return result.data;
+}
+
+/** The oldest company as a relaunch would read it. */
+export async function readCompanyData(
+  services: FakeServices,
+): Promise<CompanyData> {
+  const [companyData] = (await readSavedData(services)).companies;
+  if (!companyData) {
+    throw new Error('Expected a stored company, got none');
+  }
+  return companyData;
 }

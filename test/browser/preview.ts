@@ -1,10 +1,15 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import type { ScenarioName } from '../../dev/scenarios/scenarios';
 import { launchChromium } from '../../dev/scripts/launchChromium';
 import type { IsoDate } from '../../src/domain/dates/isoDate';
+import {
+  DOUBLE_TAP_INTERVAL_MS,
+  isDoubleTap,
+  type Tap,
+} from '../../src/domain/doubleTap';
 import type { Language } from '../../src/domain/language';
 import { getTranslator, type Translator } from '../../src/i18n/i18n';
 import { TODAY } from '../builders';
@@ -109,6 +114,24 @@ export async function startPreview(
 
 type Role = 'button' | 'radio' | 'checkbox' | 'switch' | 'tab';
 
+const lastTaps = new WeakMap<Page, Tap>();
+
+/** Waits, if a click on `control` would now count as the second tap of a double tap. */
+async function waitForSeparateTap(page: Page, control: Locator): Promise<Tap> {
+  await control.hover();
+  const box = await control.boundingBox();
+  const tap = {
+    x: box ? box.x + box.width / 2 : 0,
+    y: box ? box.y + box.height / 2 : 0,
+    timeMs: Date.now(),
+  };
+  const lastTap = lastTaps.get(page);
+  if (lastTap && isDoubleTap(lastTap, tap)) {
+    await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  }
+  return tap;
+}
+
 /** Clicks the first control whose accessible name contains `name`, in the open sheet if there is one. */
 export async function click(
   page: Page,
@@ -117,5 +140,8 @@ export async function click(
 ): Promise<void> {
   const sheet = page.getByRole('dialog');
   const scope = (await sheet.count()) > 0 ? sheet.last() : page;
-  await scope.getByRole(role, { name }).first().click();
+  const control = scope.getByRole(role, { name }).first();
+  const tap = await waitForSeparateTap(page, control);
+  await control.click();
+  lastTaps.set(page, { ...tap, timeMs: Date.now() });
 }

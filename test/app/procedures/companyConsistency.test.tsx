@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { openCompanyForm } from '../../flows';
 import { buildLastSeparation } from '../../procedureBuilders';
-import { press } from '../../renderApp';
-import {
-  listFilings,
-  NOBODY_PAID,
-  openProcedures,
-  pickDate,
-  readCompanyData,
-} from './steps';
+import { press, readCompanyData } from '../../renderApp';
+import { listFilings, NOBODY_PAID, openProcedures, pickDate } from './steps';
 
 const OFFER = 'Update the company to match';
 

@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompanyData, getEvent, withEventFields } from '../../builders';
 import { buildProcedure, INSURED } from '../../procedureBuilders';
-import { press, typeText } from '../../renderApp';
-import {
-  openProcedures,
-  openProceduresWith,
-  pickDate,
-  readCompanyData,
-} from './steps';
+import { press, readCompanyData, typeText } from '../../renderApp';
+import { openProcedures, openProceduresWith, pickDate } from './steps';
 
 const HIRE = buildProcedure('hire', '2027-01-08', {
   ...INSURED,

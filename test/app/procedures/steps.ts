@@ -10,7 +10,7 @@ import {
   type CompanyDataOptions,
 } from '../../builders';
 import type { FakeServices } from '../../fakes/createFakeServices';
-import { press, readSavedData, renderApp } from '../../renderApp';
+import { press, renderApp } from '../../renderApp';
 
 export const NOBODY_PAID = {
   hasPaidDirector: false,
@@ -60,14 +60,4 @@ export function listFilings(): string[] {
   return screen
     .queryAllByRole('listitem')
     .map(row => String(row.props['aria-label']).split(', ', 2).join(', '));
-}
-
-export async function readCompanyData(
-  services: FakeServices,
-): Promise<CompanyData> {
-  const [companyData] = (await readSavedData(services)).companies;
-  if (!companyData) {
-    throw new Error('Expected a stored company, got none');
-  }
-  return companyData;
 }
