@@ -97,17 +97,25 @@ export function reopenEvent(
   return reopenEvents(store, toSelection(event));
 }
 
-/** Undoes a reopening: the event is done again with its earlier `doneAt`. */
+/**
+ * Undoes a reopening: the event is done again with its earlier `doneAt` and dates. It is put back
+ * if reopening removed it, as happens to a done event that the rules no longer generate.
+ */
 export function restoreDoneEvent(
   store: AppStore,
   event: TaxEvent,
 ): Promise<void> {
-  return store.commit(data =>
-    updateEvent(data, event, current => ({
-      ...current,
-      status: 'done',
-      doneAt: event.doneAt,
-    })),
+  const { id, companyId, status, doneAt, originalDue, due } = event;
+  return store.commit((data, context) =>
+    updateCompanyData(data, companyId, companyData => {
+      const current =
+        companyData.events.find(other => other.id === id) ?? event;
+      const events = [
+        ...companyData.events.filter(other => other.id !== id),
+        { ...current, status, doneAt, originalDue, due },
+      ];
+      return regenerateEvents({ ...companyData, events }, context);
+    }),
   );
 }
 
