@@ -46,6 +46,9 @@ export function listSucceedingHires(
   { removed, added, retained }: ProcedureReplacement,
 ): Hire[] {
   const removedHires = listFirstHires(removed);
+  if (removedHires.length === 0) {
+    return [];
+  }
   return retained.filter(isEmployeeHire).filter(hire => {
     const others = retained.filter(other => other !== hire);
     const isFirstBeside = (procedures: Procedure[]) =>

@@ -26,7 +26,8 @@ export const procedures = {
       hint: 'You take on an employee or a director',
       recordTitle: 'Record a hire',
       dateLabel: 'Start date',
-      dateHelp: 'The first day of employment, including any probation',
+      dateHelp:
+        'The first day of employment, including any probation, or a director’s first day in office',
     },
     separation: {
       name: 'Leaver',

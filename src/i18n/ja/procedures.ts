@@ -24,7 +24,7 @@ export const procedures = {
       hint: '従業員を雇うときや、役員が加わるとき',
       recordTitle: '入社を記録',
       dateLabel: '入社日',
-      dateHelp: '試用期間も含めた、雇用の初日です',
+      dateHelp: '試用期間も含めた初日です。役員は就任日です',
     },
     separation: {
       name: '退職',
@@ -181,7 +181,7 @@ export const procedures = {
     },
     isDirector: {
       label: '役員として加わる',
-      help: '報酬のある常勤の役員。労働保険は対象外です',
+      help: '報酬のある常勤の役員なら、オンにします',
     },
     employeeQuestions: {
       title: '従業員についての質問',
