@@ -1,5 +1,6 @@
 import type * as DocumentPicker from '@react-native-documents/picker';
 import type { FilePicker } from '../FilePicker';
+import { decodeBase64Text } from './base64Text';
 import type { FileSystemLibrary } from './createTemporaryFiles';
 
 interface PickedDocument {
@@ -57,6 +58,10 @@ export function createFilePicker(
     }
   }
 
+  async function readTextFile(path: string): Promise<string> {
+    return decodeBase64Text(await fileSystem.readFile(path, 'base64'));
+  }
+
   return {
     async pickFile() {
       const document = await pickDocument();
@@ -71,9 +76,7 @@ export function createFilePicker(
         sizeBytes,
         // On Android keepLocalCopy fails on an empty file.
         readText: async () =>
-          sizeBytes === 0
-            ? ''
-            : readLocalCopy(uri, path => fileSystem.readFile(path, 'utf8')),
+          sizeBytes === 0 ? '' : readLocalCopy(uri, readTextFile),
       };
     },
   };

@@ -1,5 +1,6 @@
 import type * as FileSystem from 'react-native-fs';
 import type { Clock } from '../Clock';
+import { encodeBase64Text } from './base64Text';
 
 export type FileSystemLibrary = Pick<
   typeof FileSystem,
@@ -43,7 +44,11 @@ export function createTemporaryFiles(
       const directory = await createDirectory(fileName);
       // On Android writeFile parses its path as a URI, which breaks on #, ?, % and :. moveFile does not.
       const stagingPath = `${directory}.tmp`;
-      await fileSystem.writeFile(stagingPath, content, 'utf8');
+      await fileSystem.writeFile(
+        stagingPath,
+        encodeBase64Text(content),
+        'base64',
+      );
       await fileSystem.moveFile(stagingPath, `${directory}/${fileName}`);
       return `${directory}/${fileName}`;
     },

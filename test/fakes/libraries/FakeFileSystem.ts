@@ -16,17 +16,21 @@ export class FakeFileSystem implements FileSystemLibrary {
   }
 
   /** Android parses `path` as a URI. */
-  async writeFile(path: string, content: string) {
+  async writeFile(
+    path: string,
+    content: string,
+    encoding: BufferEncoding = 'utf8',
+  ) {
     const uriPath = decodeURIComponent(new URL(`file://${path}`).pathname);
-    this.files.set(uriPath, content);
+    this.files.set(uriPath, Buffer.from(content, encoding).toString());
   }
 
-  async readFile(path: string) {
+  async readFile(path: string, encoding: BufferEncoding = 'utf8') {
     const content = this.files.get(path);
     if (content === undefined) {
       throw new Error(`ENOENT: path=${path}`);
     }
-    return content;
+    return Buffer.from(content).toString(encoding);
   }
 
   async stat(path: string) {
