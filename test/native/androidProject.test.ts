@@ -147,6 +147,12 @@ describe('manifest', () => {
   });
 });
 
+test('MainActivity keeps the intent of a link that arrives before JavaScript has loaded', () => {
+  expect(
+    readText(`${ANDROID_MAIN}/java/jp/kijitsu/app/MainActivity.kt`),
+  ).toMatch(/fun onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)/);
+});
+
 test('the Gradle build holds no signing password', () => {
   const passwords = listCaptures(
     readText('android/app/build.gradle'),
