@@ -1,5 +1,8 @@
 import { buildCompanyData } from '../../../test/builders';
-import { buildProcedure } from '../../../test/procedureBuilders';
+import {
+  buildProcedure,
+  saveProcedures,
+} from '../../../test/procedureBuilders';
 import { isReplacedByPayrollStart } from './payrollStart';
 
 const { company } = buildCompanyData({ incorporatedOn: '2026-11-16' });
@@ -23,3 +26,14 @@ test.each([
     );
   },
 );
+
+test('a start of pay two weeks after incorporation gives one payroll office notice', () => {
+  const { events } = saveProcedures(
+    buildCompanyData({ incorporatedOn: '2026-11-16' }),
+    buildProcedure('payroll_start', '2026-12-01'),
+  );
+
+  expect(
+    events.filter(event => event.ruleKey === 'payroll_office_notice'),
+  ).toMatchObject([{ due: '2027-01-04' }]);
+});

@@ -125,7 +125,7 @@ export const pro = {
     title: 'Proの契約が終了し、通知を停止しました',
     message:
       'カレンダー同期とウィジェットも停止しています。記録はすべて残っています。',
-    readOnly_other: '最初の1社を除く{{count}}社は、閲覧のみになりました。',
+    readOnly_other: '2社目以降の{{count}}社は閲覧のみになります。',
     renew: 'Proを再開する',
     dismiss: '閉じる',
   },

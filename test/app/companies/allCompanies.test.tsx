@@ -53,3 +53,19 @@ test('choosing one company leaves "All companies"', async () => {
 
   expect(screen.queryByText('Company 1')).toBeNull();
 });
+
+test('one card counts the backfilled deadlines of every company', async () => {
+  await renderAllCompanies();
+
+  expect(screen.getAllByText(/passed before you started/)).toHaveLength(1);
+});
+
+test('the backfilled card opens the list of the chosen company', async () => {
+  await renderAllCompanies();
+
+  await press(/passed before you started/);
+  await press(/^Company 2, \d+ items/);
+  await press(/^Mark all/);
+
+  expect(screen.getByText('All caught up')).toBeOnTheScreen();
+});
