@@ -8,6 +8,7 @@ import type { AppData } from '../src/store/appData';
 import { readData } from '../src/store/persistence/readData';
 import {
   buildAppData,
+  buildCompanyData,
   createInstant,
   seedServices,
   TODAY,
@@ -65,9 +66,18 @@ export async function renderApp(options?: AppOptions): Promise<FakeServices> {
   return services;
 }
 
+/** Starts on Home, by default with "Sample KK" and without Pro. */
+export function renderHome(options?: AppOptions): Promise<FakeServices> {
+  return renderApp({ companies: [buildCompanyData()], ...options });
+}
+
 export async function restartApp(services: FakeServices): Promise<void> {
   await screen.unmount();
   await launchApp(services);
+}
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
 }
 
 export type Role = 'button' | 'radio' | 'checkbox' | 'switch' | 'tab';
@@ -127,4 +137,11 @@ export async function readCompanyData(
     throw new Error('Expected a stored company, got none');
   }
   return companyData;
+}
+
+export async function readCompanyNames(
+  services: FakeServices,
+): Promise<string[]> {
+  const { companies } = await readSavedData(services);
+  return companies.map(({ company }) => company.name);
 }

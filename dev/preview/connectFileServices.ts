@@ -17,7 +17,7 @@ export function openSharedFile(file: SharedFile): void {
   link.click();
 }
 
-function toPickedFile(file: File): PickedFile {
+function createPickedFile(file: File): PickedFile {
   // Like the phone's file system, it keeps a BOM and rejects invalid UTF-8.
   const decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
   return {
@@ -33,7 +33,7 @@ function openFileDialog(): Promise<PickedFile | null> {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file ? toPickedFile(file) : null);
+      resolve(file ? createPickedFile(file) : null);
     };
     input.click();
   });

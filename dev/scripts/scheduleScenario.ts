@@ -15,7 +15,7 @@ import { procedureSchema } from '../../src/domain/procedures/procedure';
 const FIRST_SUPPORTED_DATE = '2018-01-01';
 
 /** Fills the omitted fields from `defaults`, then applies `schema`. */
-function withDefaults<Schema extends z.ZodType>(
+function addDefaults<Schema extends z.ZodType>(
   defaults: object,
   schema: Schema,
 ) {
@@ -25,7 +25,7 @@ function withDefaults<Schema extends z.ZodType>(
   );
 }
 
-const pastProfileSchema = withDefaults(
+const pastProfileSchema = addDefaults(
   DEFAULT_PROFILE,
   taxProfileSchema
     .extend({
@@ -35,7 +35,7 @@ const pastProfileSchema = withDefaults(
     .strict(),
 );
 
-const scenarioCompanySchema = withDefaults(
+const scenarioCompanySchema = addDefaults(
   {
     ...DEFAULT_PROFILE,
     id: 'company',

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../services/Unsubscribe';
+import { removeTemporaryFiles } from './actions/shareTemporaryFile';
 import type { AppStore } from './appStore';
 import { startReconcilers } from './reconcilers/startReconcilers';
-import { removeLeftoverFiles } from './removeLeftoverFiles';
 import { watchDate } from './watchDate';
 import { watchEntitlement } from './watchEntitlement';
 import { watchHolidayFile } from './watchHolidayFile';
@@ -13,7 +13,8 @@ export function startBackgroundTasks(store: AppStore): Unsubscribe {
     watchEntitlement,
     watchHolidayFile,
     startReconcilers,
-    removeLeftoverFiles,
   ].map(startTask => startTask(store));
+  // An earlier launch may have left exports and backups in the cache.
+  removeTemporaryFiles(store.services);
   return () => stopFunctions.forEach(stopTask => stopTask());
 }

@@ -10,7 +10,7 @@ const TICKED_ROWS = [
   /Salary reports to municipalities/,
 ];
 
-async function tickFourOfForty() {
+async function markFourOfFortyDone() {
   const company = buildCompanyData({ withholdingSpecial: true });
   const services = await renderApp({ companies: [company] });
   expect(screen.getByText('0/40')).toBeOnTheScreen();
@@ -21,7 +21,7 @@ async function tickFourOfForty() {
 }
 
 test('acceptance 5: four ticks make the progress read 4/40', async () => {
-  await tickFourOfForty();
+  await markFourOfFortyDone();
 
   expect(screen.getByText('4/40')).toBeOnTheScreen();
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({
@@ -31,7 +31,7 @@ test('acceptance 5: four ticks make the progress read 4/40', async () => {
 });
 
 test('acceptance 5: ticked events leave the open filter', async () => {
-  await tickFourOfForty();
+  await markFourOfFortyDone();
 
   await press('Schedule', 'tab');
   await press('Open 36', 'radio');

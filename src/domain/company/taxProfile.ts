@@ -28,7 +28,7 @@ export type TaxProfile = z.infer<typeof taxProfileSchema>;
 
 export type ConsumptionStatus = TaxProfile['consumptionStatus'];
 
-export const TAX_PROFILE_FIELDS = taxProfileSchema.keyof().options;
+const TAX_PROFILE_FIELDS = taxProfileSchema.keyof().options;
 
 export const DEFAULT_PROFILE: Omit<TaxProfile, 'yearEndMonth'> = {
   consumptionStatus: 'exempt',

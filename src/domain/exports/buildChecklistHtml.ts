@@ -9,7 +9,7 @@ import { CHECKLIST_CSS } from './checklistCss';
 const MAX_MEMO_LINE_COUNT = 25;
 
 /** Runs the lines of a very tall memo together, so that its row still fits on one page. */
-function fitMemo(memo: string): string {
+function formatMemo(memo: string): string {
   const lines = memo.trim().split(/\r\n|\r|\n/);
   return lines.length > MAX_MEMO_LINE_COUNT
     ? lines.filter(line => line.trim() !== '').join(' / ')
@@ -17,7 +17,7 @@ function fitMemo(memo: string): string {
 }
 
 /** Writes every character as a hexadecimal escape, so that none can end the string or the style element. */
-function toCssString(text: string): string {
+function formatCssString(text: string): string {
   const escapes = Array.from(
     text,
     character => `\\${character.codePointAt(0)?.toString(16)}`,
@@ -34,7 +34,7 @@ function renderItem(item: ChecklistItem, memoLabel: string): string {
     ({ text, isCompleted }) =>
       `<li>${renderCheckbox(isCompleted)}${escapeHtml(text)}</li>`,
   );
-  const memo = fitMemo(item.memo);
+  const memo = formatMemo(item.memo);
   return `
 <div class="item ${item.state}">
   ${renderCheckbox(item.state === 'done')}
@@ -74,7 +74,7 @@ export function buildChecklistHtml(checklist: ChecklistDocument): string {
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${escapeHtml(`${companyName} ${title}`)}</title>
-<style>${CHECKLIST_CSS}@page { @bottom-left { content: ${toCssString(companyName)}; } }</style>
+<style>${CHECKLIST_CSS}@page { @bottom-left { content: ${formatCssString(companyName)}; } }</style>
 </head>
 <body>
 <header>

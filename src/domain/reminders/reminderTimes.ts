@@ -27,7 +27,7 @@ export interface ReminderTime {
 }
 
 /** `notifyHour` is in the device's time zone. */
-export function getFireAt(
+function getFireAt(
   due: IsoDate,
   offsetDays: ReminderOffset,
   notifyHour: number,

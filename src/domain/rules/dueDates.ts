@@ -10,16 +10,16 @@ export function getTenthOfNextMonth(month: MonthIndex): IsoDate {
   return getDayOfMonth(month + 1, 10);
 }
 
-export function dueOnTenthOfNextMonth({ date }: Dated): IsoDate {
+export function getTenthOfMonthAfterDate({ date }: Dated): IsoDate {
   return getTenthOfNextMonth(getMonth(date));
 }
 
 /** D + `dayCount`. */
-export function dueAfterDays(dayCount: number) {
+export function createDayOffset(dayCount: number) {
   return ({ date }: Dated): IsoDate => addDays(date, dayCount);
 }
 
 /** `monthCount` months from D, counting D as the first day. */
-export function dueWithinMonths(monthCount: number) {
+export function createMonthTerm(monthCount: number) {
   return ({ date }: Dated): IsoDate => getTermEnd(date, monthCount);
 }

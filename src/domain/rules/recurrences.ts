@@ -48,7 +48,7 @@ export interface RuleYear extends DateRange {
 }
 
 /** Any number of occurrences in each fiscal year. */
-export function withinEachFiscalYear(
+export function createIntraYearRecurrence(
   listOccurrences: (year: RuleYear) => Occurrence[],
 ): Recurrence {
   return ({ company, years }) =>
@@ -65,11 +65,11 @@ export function withinEachFiscalYear(
 }
 
 /** One occurrence whose period is the fiscal year. */
-export function eachFiscalYear(rule: {
+export function createFiscalYearRecurrence(rule: {
   when?: Condition;
   due: (year: RuleYear) => IsoDate;
 }): Recurrence {
-  return withinEachFiscalYear(year => {
+  return createIntraYearRecurrence(year => {
     if (rule.when && !rule.when(year.profile)) {
       return [];
     }
@@ -79,7 +79,7 @@ export function eachFiscalYear(rule: {
 }
 
 /** One occurrence for each month on whose last day `when` holds. */
-export function eachMonth(rule: {
+export function createMonthlyRecurrence(rule: {
   when: Condition;
   due: (month: MonthIndex) => IsoDate;
 }): Recurrence {
@@ -105,7 +105,7 @@ interface HalfYear {
  * One occurrence for each run of months within a half in which `when` holds. A run that ends
  * before its half does is due on the 10th after its last month (所得税法219条).
  */
-export function eachHalfYear(rule: {
+export function createHalfYearRecurrence(rule: {
   when: Condition;
   halves: HalfYear[];
 }): Recurrence {
@@ -137,7 +137,7 @@ export function eachHalfYear(rule: {
 }
 
 /** One occurrence for each calendar year in which `when` held on some day. */
-export function eachYearPaid(rule: {
+export function createYearPaidRecurrence(rule: {
   when: Condition;
   due: (year: number) => IsoDate;
 }): Recurrence {
@@ -160,7 +160,7 @@ export function eachYearPaid(rule: {
 }
 
 /** One occurrence for each calendar year, if `when` holds on its original due date. */
-export function eachYear(rule: {
+export function createCalendarYearRecurrence(rule: {
   when: Condition;
   /** A condition that must also have held on `monthAndDay` (`MM-DD`) of that year. */
   earlier?: { when: Condition; monthAndDay: string };
@@ -185,7 +185,7 @@ export function eachYear(rule: {
 }
 
 /** One occurrence whose period is the incorporation date. */
-export function atIncorporation(rule: {
+export function createIncorporationRecurrence(rule: {
   when?: Condition;
   due: (incorporation: { date: IsoDate; firstYearEnd: IsoDate }) => IsoDate;
 }): Recurrence {

@@ -7,7 +7,7 @@ import type {
 import type { ProcedureTrigger } from './deadlineRule';
 
 /** A trigger reads only the procedure's own options, so a company edit cannot remove its event. */
-export function onProcedure<Type extends ProcedureType>(
+export function createTrigger<Type extends ProcedureType>(
   type: Type,
   rule: {
     when?: (procedure: ProcedureOfType<Type>) => boolean;

@@ -61,7 +61,7 @@ export function loadProduct({ services }: AppStore): Promise<Product> {
 }
 
 /** `transaction` keeps running after a timeout, so it still saves a late result. */
-function settleTransaction<Status>(
+function waitForTransaction<Status>(
   store: AppStore,
   transaction: Promise<Status>,
 ): Promise<Status | FailureStatus> {
@@ -97,12 +97,12 @@ async function runRestore(store: AppStore): Promise<RestoreStatus> {
 
 /** Never rejects. */
 export function purchasePro(store: AppStore): Promise<PurchaseStatus> {
-  return settleTransaction(store, runPurchase(store));
+  return waitForTransaction(store, runPurchase(store));
 }
 
 /** Never rejects. */
 export function restorePro(store: AppStore): Promise<RestoreStatus> {
-  return settleTransaction(store, runRestore(store));
+  return waitForTransaction(store, runRestore(store));
 }
 
 export function dismissExpiryNotice(store: AppStore): Promise<void> {

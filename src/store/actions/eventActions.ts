@@ -16,7 +16,7 @@ export interface EventSelection {
 
 export type EventReference = Pick<TaxEvent, 'id' | 'companyId'>;
 
-function toSelection({ id, companyId }: EventReference): EventSelection {
+function createSelection({ id, companyId }: EventReference): EventSelection {
   return { companyId, eventIds: [id] };
 }
 
@@ -42,7 +42,7 @@ export function updateEvent(
   event: EventReference,
   update: (event: TaxEvent) => TaxEvent,
 ): AppData {
-  return updateEvents(data, toSelection(event), update);
+  return updateEvents(data, createSelection(event), update);
 }
 
 export function markEventsDone(
@@ -62,7 +62,7 @@ export function markEventDone(
   store: AppStore,
   event: EventReference,
 ): Promise<void> {
-  return markEventsDone(store, toSelection(event));
+  return markEventsDone(store, createSelection(event));
 }
 
 function reopenAndRegenerate(
@@ -94,7 +94,7 @@ export function reopenEvent(
   store: AppStore,
   event: EventReference,
 ): Promise<void> {
-  return reopenEvents(store, toSelection(event));
+  return reopenEvents(store, createSelection(event));
 }
 
 /**

@@ -3,7 +3,7 @@ import type { Services } from '../../services/Services';
 import { withTimeout } from '../../services/withTimeout';
 
 export const FILE_TIMEOUT_MS = 60_000;
-export const REMOVAL_TIMEOUT_MS = 5_000;
+const REMOVAL_TIMEOUT_MS = 5_000;
 
 /** Never rejects: a file that stays is removed before the next share or at the next launch. */
 export function removeTemporaryFiles({

@@ -13,7 +13,7 @@ import { createExternalText } from './createExternalText';
 import { createReconciler, type Reconciler } from './reconciler';
 
 /** Android keeps 50 pending notifications. The 50th asks the user to open the app. */
-export const MAX_REMINDER_TIME_COUNT = 49;
+const MAX_REMINDER_TIME_COUNT = 49;
 
 type Content = Omit<ReminderNotification, 'notificationId' | 'fireAt'>;
 

@@ -6,7 +6,7 @@ import {
   type AppDataOptions,
 } from '../../builders';
 import type { FakeServices } from '../../fakes/createFakeServices';
-import { press, renderApp, type AppOptions } from '../../renderApp';
+import { press, renderHome, type AppOptions } from '../../renderApp';
 
 /** A backup of 10 January 2027. By default it holds "Restored KK". */
 export function buildBackupText(options: AppDataOptions = {}): string {
@@ -21,10 +21,7 @@ export function buildBackupText(options: AppDataOptions = {}): string {
 export async function launchIntoSettings(
   options?: AppOptions,
 ): Promise<FakeServices> {
-  const services = await renderApp({
-    companies: [buildCompanyData()],
-    ...options,
-  });
+  const services = await renderHome(options);
   await press('Settings');
   return services;
 }

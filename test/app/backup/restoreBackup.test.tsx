@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { buildSampleCompany } from '../../../dev/scenarios/sampleCompanies';
 import { RECONCILE_DELAY_MS } from '../../../src/store/reconcilers/startReconcilers';
 import { buildCompanyData, TODAY } from '../../builders';
-import type { FakeServices } from '../../fakes/createFakeServices';
 import {
   advanceClock,
   createTestServices,
   launchApp,
   press,
+  readCompanyNames,
   readSavedData,
   renderApp,
 } from '../../renderApp';
@@ -18,11 +18,6 @@ import {
   pickBackup,
   restoreBackupText,
 } from './backupFlows';
-
-async function listSavedNames(services: FakeServices): Promise<string[]> {
-  const { companies } = await readSavedData(services);
-  return companies.map(({ company }) => company.name);
-}
 
 function getSwitcher(name: string) {
   return screen.getByRole('button', { name: `Switch company: ${name}` });
@@ -53,7 +48,7 @@ test('Cancel changes nothing', async () => {
 
   await press('Cancel');
 
-  expect(await listSavedNames(services)).toEqual(['Sample KK']);
+  expect(await readCompanyNames(services)).toEqual(['Sample KK']);
 });
 
 test('the records are replaced in one write, from one read of the file', async () => {
@@ -62,7 +57,7 @@ test('the records are replaced in one write, from one read of the file', async (
 
   await restoreBackupText(services);
 
-  expect(await listSavedNames(services)).toEqual(['Restored KK']);
+  expect(await readCompanyNames(services)).toEqual(['Restored KK']);
   expect(services.storage.writes).toHaveLength(1);
   expect(services.filePicker.readCount).toBe(1);
 });
@@ -72,12 +67,12 @@ test('a failed write keeps the old records and can be retried', async () => {
   services.storage.faults.setMode('fail', 'setMany');
   await restoreBackupText(services);
   expect(screen.getByText(/^That couldn't be saved/)).toBeOnTheScreen();
-  expect(await listSavedNames(services)).toEqual(['Sample KK']);
+  expect(await readCompanyNames(services)).toEqual(['Sample KK']);
 
   services.storage.faults.setMode('succeed');
   await press('Replace and restore');
 
-  expect(await listSavedNames(services)).toEqual(['Restored KK']);
+  expect(await readCompanyNames(services)).toEqual(['Restored KK']);
 });
 
 test('the sheet stays open while the write is pending', async () => {

@@ -16,27 +16,11 @@ import {
   saveMemo,
   setStepCompleted,
 } from '../../../src/store/actions/eventActions';
-import { createAppStore, type AppStore } from '../../../src/store/appStore';
-import {
-  buildAppData,
-  buildCompany,
-  buildCompanyData,
-  createInstant,
-  getEvent,
-  TODAY,
-  type AppDataOptions,
-} from '../../builders';
-import { createFakeServices } from '../../fakes/createFakeServices';
+import type { AppStore } from '../../../src/store/appStore';
+import { buildCompany, buildCompanyData, getEvent } from '../../builders';
+import { createTestStore } from '../../createTestStore';
 import { flushPromises } from '../../flushPromises';
 import { buildCompanies } from './billingFlows';
-
-function createTestStore(options: AppDataOptions) {
-  const services = createFakeServices({
-    now: createInstant(TODAY),
-    language: 'en',
-  });
-  return { services, store: createAppStore(services, buildAppData(options)) };
-}
 
 describe('without Pro', () => {
   const oldest = buildCompanyData();
@@ -83,7 +67,10 @@ describe.each([
   test.each([false, true])(
     'does not undo a purchase that completed meanwhile, from isPro=%s',
     async wasPro => {
-      const { services, store } = createTestStore({ isPro: wasPro });
+      const { services, store } = createTestStore({
+        companies: [],
+        isPro: wasPro,
+      });
       const staleAnswer = await services.billing.getCurrentEntitlement();
       let resolveQuery: (answer: Entitlement) => void = () => {};
       services.billing[method] = () =>
@@ -102,7 +89,7 @@ describe.each([
 });
 
 test('a restore that answers after its timeout is still saved', async () => {
-  const { services, store } = createTestStore({});
+  const { services, store } = createTestStore({ companies: [] });
   services.billing.isSubscribed = true;
   services.billing.faults.setMode('hang');
   const status = restorePro(store);

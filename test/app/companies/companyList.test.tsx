@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompanyData, getEvent, withEventFields } from '../../builders';
-import type { FakeServices } from '../../fakes/createFakeServices';
 import { createCompanyThroughOnboarding } from '../../flows';
-import { press, readSavedData, renderApp, typeText } from '../../renderApp';
+import {
+  getButton,
+  press,
+  readCompanyNames,
+  renderApp,
+  typeText,
+} from '../../renderApp';
 import { buildCompanies, openCompanyList } from '../billing/billingFlows';
 
 async function renderCompanyList(companyCount: number, isPro = true) {
@@ -12,15 +17,6 @@ async function renderCompanyList(companyCount: number, isPro = true) {
   });
   await openCompanyList();
   return services;
-}
-
-async function readCompanyNames(services: FakeServices) {
-  const { companies } = await readSavedData(services);
-  return companies.map(({ company }) => company.name);
-}
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
 }
 
 test('an added company appears in the list', async () => {

@@ -6,14 +6,11 @@ import {
   press,
   readSavedData,
   renderApp,
+  renderHome,
   restartApp,
 } from '../../renderApp';
 
 const DECEMBER_WITHHOLDING = /Withholding tax payment, Dec/;
-
-function renderHome() {
-  return renderApp({ companies: [buildCompanyData()] });
-}
 
 test('Home lists eight open deadlines', async () => {
   await renderHome();

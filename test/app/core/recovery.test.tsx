@@ -11,14 +11,14 @@ import {
 
 const LAST_YEAR_KEY = 'year:company-1:2025-04-01';
 
-function createServicesWithTicks() {
+function createServicesWithDoneEvents() {
   return createTestServices({
     companies: [buildCompanyData({ doneBefore: TODAY })],
   });
 }
 
 async function launchWithRecord(key: string, value: string) {
-  const services = await createServicesWithTicks();
+  const services = await createServicesWithDoneEvents();
   services.storage.entries.set(key, value);
   const storedEntries = new Map(services.storage.entries);
   await launchApp(services);
@@ -73,7 +73,7 @@ test('data of a newer format asks for an update and offers no replacement', asyn
 });
 
 test('a failed read can be retried', async () => {
-  const services = await createServicesWithTicks();
+  const services = await createServicesWithDoneEvents();
   services.storage.faults.setMode('fail');
   await launchApp(services);
   expect(screen.getByText("Your data couldn't be opened")).toBeOnTheScreen();
@@ -85,7 +85,7 @@ test('a failed read can be retried', async () => {
 });
 
 test('a read that hangs times out', async () => {
-  const services = await createServicesWithTicks();
+  const services = await createServicesWithDoneEvents();
   services.storage.faults.setMode('hang');
   await launchApp(services);
 
@@ -98,7 +98,7 @@ test('a render error shows a recovery screen, and the data is intact afterwards'
   const consoleError = jest
     .spyOn(console, 'error')
     .mockImplementation(() => {});
-  const services = await createServicesWithTicks();
+  const services = await createServicesWithDoneEvents();
   const { Gradient } = services.views;
   services.views.Gradient = () => {
     throw new Error('Injected render failure');

@@ -8,7 +8,7 @@ import {
   setUpJapanTimeZone,
 } from '../../reconcilerSetup';
 import { press, readCompanyData } from '../../renderApp';
-import { pressTwiceDuringWrite } from './doubleTapFlows';
+import { pressSecondTap, pressTwiceDuringWrite } from './doubleTapFlows';
 
 setUpJapanTimeZone();
 
@@ -47,6 +47,17 @@ test('Event detail marks the event done once', async () => {
   const services = await renderDetail();
 
   await pressTwiceDuringWrite(services, en.detail.markDone);
+
+  expect(
+    screen.getByRole('button', { name: en.detail.reopen }),
+  ).toBeOnTheScreen();
+});
+
+test('a second tap just after the write does not reopen the event', async () => {
+  await renderDetail();
+
+  await press(en.detail.markDone);
+  await pressSecondTap(en.detail.reopen);
 
   expect(
     screen.getByRole('button', { name: en.detail.reopen }),

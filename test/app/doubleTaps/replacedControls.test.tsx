@@ -8,10 +8,11 @@ import {
   readCompanyData,
   readSavedData,
   renderApp,
+  renderHome,
   typeText,
 } from '../../renderApp';
 import { BUY_LABEL } from '../billing/billingFlows';
-import { renderHome } from '../invoice/handoffSteps';
+import {} from '../invoice/handoffSteps';
 import { openProcedures } from '../procedures/steps';
 import {
   CONFIRM_LABEL,

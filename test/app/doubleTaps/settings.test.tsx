@@ -15,7 +15,6 @@ import {
 } from '../../renderApp';
 import { launchIntoSettings, pickBackup } from '../backup/backupFlows';
 import {
-  pressSecondTap,
   pressTwice,
   pressTwiceDuringWrite,
   runWhileHanging,
@@ -76,8 +75,21 @@ test('restoring purchases asks the store once', async () => {
     'restorePurchases',
     async () => {
       await press(en.pro.restore);
-      await pressSecondTap(en.pro.restoring);
+      await press(en.pro.restoring);
     },
+  );
+
+  expect(requestCount).toBe(1);
+});
+
+test('restoring purchases on the Paywall asks the store once', async () => {
+  const { billing } = await launchIntoSettings();
+  await press(/^Upgrade to Pro/);
+
+  const requestCount = await runWhileHanging(
+    billing.faults,
+    'restorePurchases',
+    () => pressTwice(en.pro.restore),
   );
 
   expect(requestCount).toBe(1);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { press } from '../../renderApp';
-import { querySheet, renderHome, returnToApp } from './handoffSteps';
+import { press, renderHome } from '../../renderApp';
+import { querySheet, returnToApp } from './handoffSteps';
 
 test("Home's top bar opens the sheet", async () => {
   await renderHome();

@@ -1,20 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { parseInvoiceUrl } from '../../../src/domain/invoice/invoiceLink';
-import { buildCompanyData } from '../../builders';
+import { getStoreUrls } from '../../../src/domain/invoice/storeUrls';
 import type { FakeServices } from '../../fakes/createFakeServices';
 import {
   press,
-  renderApp,
+  renderHome,
   runAndFlush,
   type AppOptions,
 } from '../../renderApp';
 
 export const VALID_NUMBER = 'T7000012050002';
-
-/** Starts on Home with one taxable company and without the invoicing app. */
-export function renderHome(options?: AppOptions): Promise<FakeServices> {
-  return renderApp({ companies: [buildCompanyData()], ...options });
-}
+export const OPEN_APP = 'Open the invoicing app';
+export const OPEN_STORE = 'View on the App Store';
+export const { storeAppUrl, webUrl } = getStoreUrls('ios');
+export const invoiceUrlMatcher = expect.stringMatching(/^kijitsu-invoice:/);
 
 export function openSheet(): Promise<void> {
   return press('Create an invoice');
@@ -36,7 +35,7 @@ export function querySheet() {
 
 /** Confirms the sheet and returns the company data that the invoicing app received. */
 export async function confirmHandoff({ linkOpener }: FakeServices) {
-  await press('Open the invoicing app');
+  await press(OPEN_APP);
   return parseInvoiceUrl(linkOpener.openedUrls.at(-1) ?? '')?.issuer;
 }
 

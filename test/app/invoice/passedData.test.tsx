@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompany, buildCompanyData } from '../../builders';
-import { press, readSavedData, restartApp } from '../../renderApp';
+import { press, readSavedData, renderHome, restartApp } from '../../renderApp';
 import {
   confirmHandoff,
   openSheet,
-  renderHome,
   renderInstalledSheet,
   VALID_NUMBER,
 } from './handoffSteps';

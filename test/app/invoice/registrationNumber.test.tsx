@@ -5,13 +5,13 @@ import { openCompanyForm } from '../../flows';
 import {
   press,
   readSavedData,
+  renderHome,
   typeText,
   type AppOptions,
 } from '../../renderApp';
 import {
   confirmHandoff,
   openSheet,
-  renderHome,
   renderInstalledSheet,
   VALID_NUMBER,
 } from './handoffSteps';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { press, readSavedData } from '../../renderApp';
-import { confirmHandoff, renderHome } from '../invoice/handoffSteps';
+import { press, readSavedData, renderHome } from '../../renderApp';
+import { confirmHandoff } from '../invoice/handoffSteps';
 import { expectHome, sendUrl, startCold } from './linkSteps';
 
 const CREATED_URL = 'kijitsu://invoice-return?result=created';

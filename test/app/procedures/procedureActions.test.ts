@@ -3,26 +3,16 @@ import {
   deleteProcedure,
   saveProcedure,
 } from '../../../src/store/actions/procedureActions';
-import { createAppStore } from '../../../src/store/appStore';
-import {
-  buildAppData,
-  buildCompanyData,
-  createInstant,
-  TODAY,
-} from '../../builders';
-import { createFakeServices } from '../../fakes/createFakeServices';
+import { buildCompanyData } from '../../builders';
+import { createTestStore } from '../../createTestStore';
 import { ACCEPTED, buildFirstHire } from '../../procedureBuilders';
 
 const HIRE = buildFirstHire('2027-01-18');
 
 /** Without Pro, so `company-2` is read-only. */
 function createStore() {
-  const services = createFakeServices({
-    now: createInstant(TODAY),
-    language: 'en',
-  });
   const companies = [buildCompanyData(), buildCompanyData({ id: 'company-2' })];
-  const store = createAppStore(services, buildAppData({ companies }));
+  const { store, services } = createTestStore({ companies });
   return {
     store,
     services,

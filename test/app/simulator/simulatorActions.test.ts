@@ -5,25 +5,11 @@ import {
   deleteSimulationRun,
   runSimulation,
 } from '../../../src/store/actions/simulatorActions';
-import { createAppStore, type AppStore } from '../../../src/store/appStore';
-import {
-  buildAppData,
-  buildCompanyData,
-  createInstant,
-  TODAY,
-  type AppDataOptions,
-} from '../../builders';
+import type { AppStore } from '../../../src/store/appStore';
 import { buildSimulationRun } from '../../buildSimulationRun';
-import { createFakeServices } from '../../fakes/createFakeServices';
+import { createTestStore } from '../../createTestStore';
 
 const REQUEST = buildSimulationRun();
-
-function createStore(options: AppDataOptions = {}): AppStore {
-  return createAppStore(
-    createFakeServices({ now: createInstant(TODAY), language: 'en' }),
-    buildAppData({ companies: [buildCompanyData()], ...options }),
-  );
-}
 
 function listRunIds(store: AppStore): string[] {
   return store.state.getState().data.simulationRuns.map(({ id }) => id);
@@ -36,7 +22,7 @@ function expectProRequired(store: AppStore): Promise<void> {
 }
 
 test('submitting one run twice saves it once and needs no Pro', async () => {
-  const store = createStore();
+  const { store } = createTestStore();
 
   await Promise.all([
     runSimulation(store, 'first', REQUEST),
@@ -47,7 +33,7 @@ test('submitting one run twice saves it once and needs no Pro', async () => {
 });
 
 test('an invalid request spends nothing', async () => {
-  const store = createStore();
+  const { store } = createTestStore();
   await expect(
     runSimulation(store, 'invalid', { ...REQUEST, sales: -1 }),
   ).rejects.toThrow('sales');
@@ -60,12 +46,12 @@ test('an invalid request spends nothing', async () => {
 test('a run at midnight on 1 January in Japan counts for the new year', async () => {
   const run = buildSimulationRun({ runAt: '2026-12-31T15:00:00.000Z' });
 
-  await expectProRequired(createStore({ simulationRuns: [run] }));
+  await expectProRequired(createTestStore({ simulationRuns: [run] }).store);
 });
 
 test('a run just before that midnight does not', async () => {
   const run = buildSimulationRun({ runAt: '2026-12-31T14:59:59.000Z' });
-  const store = createStore({ simulationRuns: [run] });
+  const { store } = createTestStore({ simulationRuns: [run] });
 
   await runSimulation(store, 'next', REQUEST);
 
@@ -73,7 +59,7 @@ test('a run just before that midnight does not', async () => {
 });
 
 test('deleting the company does not return the allowance', async () => {
-  const store = createStore();
+  const { store } = createTestStore();
   await runSimulation(store, 'first', REQUEST);
 
   await deleteCompany(store, REQUEST.companyId);
@@ -83,7 +69,7 @@ test('deleting the company does not return the allowance', async () => {
 
 test('deleting a restored run does not return the allowance', async () => {
   const run = buildSimulationRun();
-  const store = createStore({ simulationRuns: [run] });
+  const { store } = createTestStore({ simulationRuns: [run] });
 
   await deleteSimulationRun(store, run.id);
 
@@ -95,7 +81,7 @@ test('a run beyond the limit replaces the oldest', async () => {
     ...REQUEST,
     id: `run-${index}`,
   }));
-  const store = createStore({ isPro: true, simulationRuns });
+  const { store } = createTestStore({ isPro: true, simulationRuns });
   const previousIds = listRunIds(store);
 
   await runSimulation(store, 'next', REQUEST);

@@ -4,8 +4,8 @@ import { getMonthEnd } from '../../dates/month';
 import { createMonthPeriod } from '../../dates/period';
 import type { Occurrence, RuleTable } from '../deadlineRule';
 import {
-  eachFiscalYear,
-  withinEachFiscalYear,
+  createFiscalYearRecurrence,
+  createIntraYearRecurrence,
   type RuleYear,
 } from '../recurrences';
 
@@ -56,7 +56,7 @@ export const consumptionRules = {
       ja: '消費税法 45条・45条の2',
       en: 'Consumption Tax Act, Arts. 45, 45-2',
     },
-    recurrence: eachFiscalYear({
+    recurrence: createFiscalYearRecurrence({
       when: isTaxable,
       due: ({ lastMonth, profile }) =>
         getMonthEnd(lastMonth + (hasExtension(profile) ? 3 : 2)),
@@ -69,7 +69,7 @@ export const consumptionRules = {
       ja: '消費税法 45条の2第4項',
       en: 'Consumption Tax Act, Art. 45-2(4)',
     },
-    recurrence: eachFiscalYear({
+    recurrence: createFiscalYearRecurrence({
       when: profile => isTaxable(profile) && hasExtension(profile),
       due: ({ lastMonth }) => getMonthEnd(lastMonth + 2),
     }),
@@ -78,7 +78,7 @@ export const consumptionRules = {
     category: 'consumption',
     shift: 'next',
     basis: { ja: '消費税法 42条', en: 'Consumption Tax Act, Art. 42' },
-    recurrence: withinEachFiscalYear(listInterims),
+    recurrence: createIntraYearRecurrence(listInterims),
   },
   consumption_election: {
     category: 'consumption',
@@ -88,6 +88,9 @@ export const consumptionRules = {
       ja: '消費税法 9条・37条、国税庁タックスアンサー No.6629',
       en: 'Consumption Tax Act, Arts. 9, 37; NTA Tax Answer No. 6629',
     },
-    recurrence: eachFiscalYear({ when: isTaxable, due: year => year.endDate }),
+    recurrence: createFiscalYearRecurrence({
+      when: isTaxable,
+      due: year => year.endDate,
+    }),
   },
 } satisfies RuleTable;

@@ -2,15 +2,18 @@ import { getTermEnd } from '../../dates/isoDate';
 import { getMonthEnd } from '../../dates/month';
 import { createMonthPeriod } from '../../dates/period';
 import type { RuleTable } from '../deadlineRule';
-import { eachFiscalYear, withinEachFiscalYear } from '../recurrences';
+import {
+  createFiscalYearRecurrence,
+  createIntraYearRecurrence,
+} from '../recurrences';
 
-const finalReturn = eachFiscalYear({
+const finalReturn = createFiscalYearRecurrence({
   due: ({ lastMonth, profile }) =>
     getMonthEnd(lastMonth + (profile.hasFilingExtension ? 3 : 2)),
 });
 
 // Covers months 1 to 6 and is due at the end of month 8.
-const interimReturn = withinEachFiscalYear(year => {
+const interimReturn = createIntraYearRecurrence(year => {
   const sixthMonth = year.firstMonth + 5;
   const isOwed =
     year.profile.hasCorporateInterim &&
@@ -43,7 +46,7 @@ export const corporateRules = {
     category: 'corporate',
     shift: 'next',
     basis: { ja: '法人税法 75条7項', en: 'Corporation Tax Act, Art. 75(7)' },
-    recurrence: eachFiscalYear({
+    recurrence: createFiscalYearRecurrence({
       when: profile => profile.hasFilingExtension,
       due: ({ lastMonth }) => getMonthEnd(lastMonth + 2),
     }),
@@ -71,7 +74,7 @@ export const corporateRules = {
       ja: '法人税法施行令 69条1項',
       en: 'Corporation Tax Act Enforcement Order, Art. 69(1)',
     },
-    recurrence: eachFiscalYear({
+    recurrence: createFiscalYearRecurrence({
       when: profile => profile.hasPaidDirector,
       due: ({ startDate }) => getTermEnd(startDate, 3),
     }),

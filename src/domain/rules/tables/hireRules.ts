@@ -1,6 +1,6 @@
 import type { RuleTable } from '../deadlineRule';
-import { dueAfterDays, dueOnTenthOfNextMonth } from '../dueDates';
-import { onProcedure } from '../triggers';
+import { createDayOffset, getTenthOfMonthAfterDate } from '../dueDates';
+import { createTrigger } from '../triggers';
 
 export const hireRules = {
   social_enrolment: {
@@ -11,9 +11,9 @@ export const hireRules = {
       en: 'Health Insurance Ordinance, Art. 24',
     },
     triggers: [
-      onProcedure('hire', {
+      createTrigger('hire', {
         when: hire => hire.hasSocialInsurance,
-        due: dueAfterDays(4),
+        due: createDayOffset(4),
       }),
     ],
   },
@@ -25,11 +25,11 @@ export const hireRules = {
       en: 'Health Insurance Ordinance, Art. 38',
     },
     triggers: [
-      onProcedure('hire', {
+      createTrigger('hire', {
         when: hire => hire.hasSocialInsurance && hire.hasDependants,
-        due: dueAfterDays(4),
+        due: createDayOffset(4),
       }),
-      onProcedure('dependant_change', { due: dueAfterDays(4) }),
+      createTrigger('dependant_change', { due: createDayOffset(4) }),
     ],
   },
   employment_enrolment: {
@@ -40,9 +40,9 @@ export const hireRules = {
       en: 'Employment Insurance Ordinance, Art. 6',
     },
     triggers: [
-      onProcedure('hire', {
+      createTrigger('hire', {
         when: hire => hire.hasEmploymentInsurance,
-        due: dueOnTenthOfNextMonth,
+        due: getTenthOfMonthAfterDate,
       }),
     ],
   },
@@ -54,9 +54,9 @@ export const hireRules = {
       en: 'Labour Insurance Premium Collection Act, Art. 4-2',
     },
     triggers: [
-      onProcedure('hire', {
+      createTrigger('hire', {
         when: hire => hire.isFirstEmployee,
-        due: dueAfterDays(10),
+        due: createDayOffset(10),
       }),
     ],
   },
@@ -68,9 +68,9 @@ export const hireRules = {
       en: 'Labour Insurance Premium Collection Act, Art. 15',
     },
     triggers: [
-      onProcedure('hire', {
+      createTrigger('hire', {
         when: hire => hire.isFirstEmployee,
-        due: dueAfterDays(50),
+        due: createDayOffset(50),
       }),
     ],
   },
@@ -82,9 +82,9 @@ export const hireRules = {
       en: 'Employment Insurance Ordinance, Art. 141',
     },
     triggers: [
-      onProcedure('hire', {
+      createTrigger('hire', {
         when: hire => hire.isFirstEmployee && hire.hasEmploymentInsurance,
-        due: dueAfterDays(10),
+        due: createDayOffset(10),
       }),
     ],
   },

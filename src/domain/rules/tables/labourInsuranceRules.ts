@@ -9,7 +9,11 @@ import {
 } from '../../dates/isoDate';
 import { formatIsoMonth, getMonth } from '../../dates/month';
 import type { GenerationScope, Occurrence, RuleTable } from '../deadlineRule';
-import { eachYear, isConditionMetOn, listCalendarYears } from '../recurrences';
+import {
+  createCalendarYearRecurrence,
+  isConditionMetOn,
+  listCalendarYears,
+} from '../recurrences';
 
 const hasEmployees = (profile: TaxProfile) => profile.hasEmployees;
 
@@ -81,7 +85,7 @@ export const labourInsuranceRules = {
       en: 'Labour Insurance Premium Collection Act, Arts. 15, 19',
     },
     opensOn: '06-01',
-    recurrence: eachYear({
+    recurrence: createCalendarYearRecurrence({
       when: hasEmployees,
       earlier: employedInMarch,
       due: year => `${year}-07-10`,
@@ -94,7 +98,7 @@ export const labourInsuranceRules = {
       ja: '労働保険徴収法 21条の2',
       en: 'Labour Insurance Premium Collection Act, Art. 21-2',
     },
-    recurrence: eachYear({
+    recurrence: createCalendarYearRecurrence({
       when: profile => profile.hasEmployees && profile.hasLabourDirectDebit,
       earlier: employedInMarch,
       due: year => `${year}-09-06`,
@@ -104,7 +108,7 @@ export const labourInsuranceRules = {
     category: 'labour',
     shift: 'next',
     basis: instalmentBasis,
-    recurrence: eachYear({
+    recurrence: createCalendarYearRecurrence({
       when: hasInstalments,
       earlier: { when: hasEmployees, monthAndDay: '05-31' },
       due: (year, company) =>
@@ -115,7 +119,7 @@ export const labourInsuranceRules = {
     category: 'labour',
     shift: 'next',
     basis: instalmentBasis,
-    recurrence: eachYear({
+    recurrence: createCalendarYearRecurrence({
       when: hasInstalments,
       earlier: { when: hasEmployees, monthAndDay: '09-30' },
       due: (year, company) =>

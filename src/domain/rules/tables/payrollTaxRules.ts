@@ -4,10 +4,10 @@ import { getDayOfMonth } from '../../dates/month';
 import type { RuleTable } from '../deadlineRule';
 import { getTenthOfNextMonth } from '../dueDates';
 import {
-  eachHalfYear,
-  eachMonth,
-  eachYear,
-  eachYearPaid,
+  createCalendarYearRecurrence,
+  createHalfYearRecurrence,
+  createMonthlyRecurrence,
+  createYearPaidRecurrence,
 } from '../recurrences';
 
 const hasAssets = (profile: TaxProfile) => profile.hasDepreciableAssets;
@@ -17,7 +17,7 @@ export const payrollTaxRules = {
     category: 'withholding',
     shift: 'next',
     basis: { ja: '所得税法 183条', en: 'Income Tax Act, Art. 183' },
-    recurrence: eachMonth({
+    recurrence: createMonthlyRecurrence({
       when: profile => profile.hasWithholding && !profile.withholdingSpecial,
       due: getTenthOfNextMonth,
     }),
@@ -26,7 +26,7 @@ export const payrollTaxRules = {
     category: 'withholding',
     shift: 'next',
     basis: { ja: '所得税法 216条', en: 'Income Tax Act, Art. 216' },
-    recurrence: eachHalfYear({
+    recurrence: createHalfYearRecurrence({
       when: profile => profile.hasWithholding && profile.withholdingSpecial,
       halves: [
         { firstMonthNumber: 1, due: getTenthOfNextMonth },
@@ -41,7 +41,7 @@ export const payrollTaxRules = {
     category: 'resident',
     shift: 'next',
     basis: { ja: '地方税法 321条の5', en: 'Local Tax Act, Art. 321-5' },
-    recurrence: eachMonth({
+    recurrence: createMonthlyRecurrence({
       when: profile => profile.hasResidentTax && !profile.residentSpecial,
       due: getTenthOfNextMonth,
     }),
@@ -50,7 +50,7 @@ export const payrollTaxRules = {
     category: 'resident',
     shift: 'next',
     basis: { ja: '地方税法 321条の5の2', en: 'Local Tax Act, Art. 321-5-2' },
-    recurrence: eachHalfYear({
+    recurrence: createHalfYearRecurrence({
       when: profile => profile.hasResidentTax && profile.residentSpecial,
       halves: [
         { firstMonthNumber: 6, due: getTenthOfNextMonth },
@@ -62,7 +62,7 @@ export const payrollTaxRules = {
     category: 'annual',
     shift: 'previous',
     basis: { ja: '所得税法 190条', en: 'Income Tax Act, Art. 190' },
-    recurrence: eachYearPaid({
+    recurrence: createYearPaidRecurrence({
       when: hasPayroll,
       due: year => `${year}-12-31`,
     }),
@@ -74,7 +74,7 @@ export const payrollTaxRules = {
       ja: '所得税法 225条・226条',
       en: 'Income Tax Act, Arts. 225, 226',
     },
-    recurrence: eachYearPaid({
+    recurrence: createYearPaidRecurrence({
       when: profile => hasPayroll(profile) || profile.hasWithholding,
       due: year => `${year + 1}-01-31`,
     }),
@@ -83,7 +83,7 @@ export const payrollTaxRules = {
     category: 'annual',
     shift: 'next',
     basis: { ja: '地方税法 317条の6', en: 'Local Tax Act, Art. 317-6' },
-    recurrence: eachYearPaid({
+    recurrence: createYearPaidRecurrence({
       when: hasPayroll,
       due: year => `${year + 1}-01-31`,
     }),
@@ -92,7 +92,7 @@ export const payrollTaxRules = {
     category: 'annual',
     shift: 'next',
     basis: { ja: '地方税法 383条', en: 'Local Tax Act, Art. 383' },
-    recurrence: eachYear({
+    recurrence: createCalendarYearRecurrence({
       when: hasAssets,
       earlier: { when: hasAssets, monthAndDay: '01-01' },
       due: year => `${year}-01-31`,

@@ -1,8 +1,8 @@
 import { getTermEnd } from '../../dates/isoDate';
 import { getMonth, getMonthEnd, getMonthStart } from '../../dates/month';
 import type { RuleTable } from '../deadlineRule';
-import { dueAfterDays } from '../dueDates';
-import { onProcedure } from '../triggers';
+import { createDayOffset } from '../dueDates';
+import { createTrigger } from '../triggers';
 
 export const personnelRules = {
   bonus_report: {
@@ -13,9 +13,9 @@ export const personnelRules = {
       en: 'Health Insurance Ordinance, Art. 27',
     },
     triggers: [
-      onProcedure('bonus', {
+      createTrigger('bonus', {
         when: bonus => bonus.isPaid,
-        due: dueAfterDays(5),
+        due: createDayOffset(5),
       }),
     ],
   },
@@ -28,9 +28,9 @@ export const personnelRules = {
       en: 'Japan Pension Service practice',
     },
     triggers: [
-      onProcedure('bonus', {
+      createTrigger('bonus', {
         when: bonus => !bonus.isPaid,
-        due: dueAfterDays(5),
+        due: createDayOffset(5),
       }),
     ],
   },
@@ -40,7 +40,7 @@ export const personnelRules = {
     shift: 'next',
     basis: { ja: '健康保険法 43条', en: 'Health Insurance Act, Art. 43' },
     triggers: [
-      onProcedure('remuneration_change', {
+      createTrigger('remuneration_change', {
         due: ({ date }) => getMonthStart(getMonth(date) + 3),
       }),
     ],
@@ -53,14 +53,18 @@ export const personnelRules = {
       ja: '健康保険法 159条の3',
       en: 'Health Insurance Act, Art. 159-3',
     },
-    triggers: [onProcedure('maternity_leave', { due: leave => leave.endDate })],
+    triggers: [
+      createTrigger('maternity_leave', { due: leave => leave.endDate }),
+    ],
   },
   childcare_exemption_request: {
     category: 'social',
     kind: 'advisory',
     shift: 'previous',
     basis: { ja: '健康保険法 159条', en: 'Health Insurance Act, Art. 159' },
-    triggers: [onProcedure('childcare_leave', { due: leave => leave.endDate })],
+    triggers: [
+      createTrigger('childcare_leave', { due: leave => leave.endDate }),
+    ],
   },
   childcare_benefit_claim: {
     category: 'labour',
@@ -70,7 +74,7 @@ export const personnelRules = {
       en: 'Employment Insurance Ordinance, Art. 101-30',
     },
     triggers: [
-      onProcedure('childcare_leave', {
+      createTrigger('childcare_leave', {
         when: leave => leave.hasEmploymentInsurance,
         due: ({ date }) => getMonthEnd(getMonth(getTermEnd(date, 4))),
       }),
@@ -82,9 +86,9 @@ export const personnelRules = {
     shift: 'none',
     basis: { ja: '介護保険法 9条', en: 'Long-Term Care Insurance Act, Art. 9' },
     triggers: [
-      onProcedure('age_threshold', {
+      createTrigger('age_threshold', {
         when: ({ age }) => age === 40,
-        due: dueAfterDays(-1),
+        due: createDayOffset(-1),
       }),
     ],
   },
@@ -94,9 +98,9 @@ export const personnelRules = {
     shift: 'none',
     basis: { ja: '介護保険法 9条', en: 'Long-Term Care Insurance Act, Art. 9' },
     triggers: [
-      onProcedure('age_threshold', {
+      createTrigger('age_threshold', {
         when: ({ age }) => age === 65,
-        due: dueAfterDays(-1),
+        due: createDayOffset(-1),
       }),
     ],
   },
@@ -108,9 +112,9 @@ export const personnelRules = {
       en: "Employees' Pension Insurance Ordinance, Art. 15-2",
     },
     triggers: [
-      onProcedure('age_threshold', {
+      createTrigger('age_threshold', {
         when: ({ age }) => age === 70,
-        due: dueAfterDays(3),
+        due: createDayOffset(3),
       }),
     ],
   },
@@ -122,9 +126,9 @@ export const personnelRules = {
       en: 'Health Insurance Ordinance, Art. 29',
     },
     triggers: [
-      onProcedure('age_threshold', {
+      createTrigger('age_threshold', {
         when: ({ age }) => age === 75,
-        due: dueAfterDays(4),
+        due: createDayOffset(4),
       }),
     ],
   },

@@ -1,10 +1,10 @@
 import type { RuleTable } from '../deadlineRule';
 import {
-  dueAfterDays,
-  dueOnTenthOfNextMonth,
-  dueWithinMonths,
+  createDayOffset,
+  createMonthTerm,
+  getTenthOfMonthAfterDate,
 } from '../dueDates';
-import { onProcedure } from '../triggers';
+import { createTrigger } from '../triggers';
 
 export const separationRules = {
   social_loss_report: {
@@ -15,9 +15,9 @@ export const separationRules = {
       en: 'Health Insurance Ordinance, Art. 29',
     },
     triggers: [
-      onProcedure('separation', {
+      createTrigger('separation', {
         when: separation => separation.hasSocialInsurance,
-        due: dueAfterDays(5),
+        due: createDayOffset(5),
       }),
     ],
   },
@@ -29,9 +29,9 @@ export const separationRules = {
       en: 'Employment Insurance Ordinance, Art. 7',
     },
     triggers: [
-      onProcedure('separation', {
+      createTrigger('separation', {
         when: separation => separation.hasEmploymentInsurance,
-        due: dueAfterDays(11),
+        due: createDayOffset(11),
       }),
     ],
   },
@@ -40,9 +40,9 @@ export const separationRules = {
     shift: 'next',
     basis: { ja: '地方税法 321条の5第3項', en: 'Local Tax Act, Art. 321-5(3)' },
     triggers: [
-      onProcedure('separation', {
+      createTrigger('separation', {
         when: separation => separation.hasResidentTax,
-        due: dueOnTenthOfNextMonth,
+        due: getTenthOfMonthAfterDate,
       }),
     ],
   },
@@ -50,7 +50,7 @@ export const separationRules = {
     category: 'withholding',
     shift: 'previous',
     basis: { ja: '所得税法 226条', en: 'Income Tax Act, Art. 226' },
-    triggers: [onProcedure('separation', { due: dueWithinMonths(1) })],
+    triggers: [createTrigger('separation', { due: createMonthTerm(1) })],
   },
   labour_final_premium: {
     category: 'labour',
@@ -60,9 +60,9 @@ export const separationRules = {
       en: 'Labour Insurance Premium Collection Act, Art. 19',
     },
     triggers: [
-      onProcedure('separation', {
+      createTrigger('separation', {
         when: separation => separation.isLastEmployee,
-        due: dueAfterDays(50),
+        due: createDayOffset(50),
       }),
     ],
   },
@@ -74,10 +74,10 @@ export const separationRules = {
       en: 'Employment Insurance Ordinance, Art. 141',
     },
     triggers: [
-      onProcedure('separation', {
+      createTrigger('separation', {
         when: separation =>
           separation.isLastEmployee && separation.hasEmploymentInsurance,
-        due: dueAfterDays(10),
+        due: createDayOffset(10),
       }),
     ],
   },

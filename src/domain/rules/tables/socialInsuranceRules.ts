@@ -1,7 +1,10 @@
 import { hasPayroll } from '../../company/payroll';
 import { getMonthEnd } from '../../dates/month';
 import type { RuleTable } from '../deadlineRule';
-import { eachMonth, eachYear } from '../recurrences';
+import {
+  createCalendarYearRecurrence,
+  createMonthlyRecurrence,
+} from '../recurrences';
 
 const enrolledByMay = { when: hasPayroll, monthAndDay: '05-31' };
 
@@ -13,7 +16,7 @@ export const socialInsuranceRules = {
       ja: '健康保険法 164条、厚生年金保険法 83条',
       en: "Health Insurance Act, Art. 164; Employees' Pension Insurance Act, Art. 83",
     },
-    recurrence: eachMonth({
+    recurrence: createMonthlyRecurrence({
       when: hasPayroll,
       due: month => getMonthEnd(month + 1),
     }),
@@ -26,7 +29,7 @@ export const socialInsuranceRules = {
       en: 'Health Insurance Act, Art. 41; its Ordinance, Art. 25',
     },
     opensOn: '07-01',
-    recurrence: eachYear({
+    recurrence: createCalendarYearRecurrence({
       when: hasPayroll,
       earlier: enrolledByMay,
       due: year => `${year}-07-10`,
@@ -37,7 +40,7 @@ export const socialInsuranceRules = {
     kind: 'advisory',
     shift: 'previous',
     basis: { ja: '健康保険法 41条2項', en: 'Health Insurance Act, Art. 41(2)' },
-    recurrence: eachYear({
+    recurrence: createCalendarYearRecurrence({
       when: hasPayroll,
       earlier: enrolledByMay,
       due: year => `${year}-09-30`,
@@ -51,6 +54,9 @@ export const socialInsuranceRules = {
       ja: '料率は3月分の保険料から改定',
       en: 'Rates change with the March premium',
     },
-    recurrence: eachYear({ when: hasPayroll, due: year => `${year}-03-31` }),
+    recurrence: createCalendarYearRecurrence({
+      when: hasPayroll,
+      due: year => `${year}-03-31`,
+    }),
   },
 } satisfies RuleTable;

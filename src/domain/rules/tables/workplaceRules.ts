@@ -1,8 +1,8 @@
 import type { IsoDate } from '../../dates/isoDate';
 import { getMonth, getMonthEnd } from '../../dates/month';
 import type { RuleTable } from '../deadlineRule';
-import { dueAfterDays } from '../dueDates';
-import { onProcedure } from '../triggers';
+import { createDayOffset } from '../dueDates';
+import { createTrigger } from '../triggers';
 
 function getEndOfMonthAfterQuarter(date: IsoDate): IsoDate {
   const quarterStart = getMonth(date) - (getMonth(date) % 3);
@@ -18,9 +18,9 @@ export const workplaceRules = {
       en: 'Health Insurance Ordinance, Art. 30',
     },
     triggers: [
-      onProcedure('office_change', {
+      createTrigger('office_change', {
         when: change => change.hasSocialInsurance,
-        due: dueAfterDays(4),
+        due: createDayOffset(4),
       }),
     ],
   },
@@ -32,9 +32,9 @@ export const workplaceRules = {
       en: 'Labour Insurance Premium Collection Ordinance, Art. 5',
     },
     triggers: [
-      onProcedure('office_change', {
+      createTrigger('office_change', {
         when: change => change.hasLabourInsurance,
-        due: dueAfterDays(10),
+        due: createDayOffset(10),
       }),
     ],
   },
@@ -46,9 +46,9 @@ export const workplaceRules = {
       en: 'Employment Insurance Ordinance, Art. 142',
     },
     triggers: [
-      onProcedure('office_change', {
+      createTrigger('office_change', {
         when: change => change.hasEmploymentInsurance,
-        due: dueAfterDays(10),
+        due: createDayOffset(10),
       }),
     ],
   },
@@ -60,7 +60,7 @@ export const workplaceRules = {
       en: 'Industrial Safety and Health Ordinance, Art. 97',
     },
     triggers: [
-      onProcedure('work_injury', {
+      createTrigger('work_injury', {
         when: injury => injury.requiresImmediateReport,
         due: injury => injury.date,
       }),
@@ -74,7 +74,7 @@ export const workplaceRules = {
       en: 'Industrial Safety and Health Ordinance, Art. 97',
     },
     triggers: [
-      onProcedure('work_injury', {
+      createTrigger('work_injury', {
         when: injury => !injury.requiresImmediateReport,
         due: injury => getEndOfMonthAfterQuarter(injury.date),
       }),
@@ -85,6 +85,6 @@ export const workplaceRules = {
     category: 'annual',
     shift: 'none',
     basis: { ja: 'ご自身で追加した期限', en: 'Added by you' },
-    triggers: [onProcedure('custom', { due: custom => custom.date })],
+    triggers: [createTrigger('custom', { due: custom => custom.date })],
   },
 } satisfies RuleTable;
