@@ -1,5 +1,5 @@
-/** From one release to the next. */
-export const DOUBLE_TAP_INTERVAL_MS = 400;
+/** From one release to the next. The value is Android's double-tap timeout. */
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** In points: about half of the smallest control, so a tap on a neighbour is a new tap. */
 const DOUBLE_TAP_RADIUS = 24;

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TaxEvent } from '../domain/events/taxEvent';
+import { i18n } from '../i18n/i18n';
 import {
   reopenEvent,
   restoreDoneEvent,
@@ -13,7 +13,6 @@ import { useToast } from './useToast';
 export function useEventToggle(): (event: TaxEvent) => void {
   const runAction = useRunAction();
   const showToast = useToast();
-  const { t } = useTranslation();
   return useCallback(
     event =>
       runAction(async store => {
@@ -24,13 +23,13 @@ export function useEventToggle(): (event: TaxEvent) => void {
         const undoToggle = wasOpen ? reopenEvent : restoreDoneEvent;
         showToast({
           tone: wasOpen ? 'success' : 'info',
-          message: t(wasOpen ? 'event.markedDone' : 'event.reopened'),
+          message: i18n.t(wasOpen ? 'event.markedDone' : 'event.reopened'),
           action: {
-            label: t('common.undo'),
+            label: i18n.t('common.undo'),
             onPress: () => runAction(() => undoToggle(store, event)),
           },
         });
       }),
-    [runAction, showToast, t],
+    [runAction, showToast],
   );
 }

@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '../i18n/i18n';
 import { ProRequiredError } from '../store/access';
 import type { AppStore } from '../store/appStore';
 import { useAppStore } from './useAppStore';
@@ -17,7 +17,6 @@ export function useRunAction(): (task: Task) => Promise<void> {
   const store = useAppStore();
   const showToast = useToast();
   const { openPaywall } = usePaywall();
-  const { t } = useTranslation();
   return useCallback(
     async function runAction(task: Task) {
       try {
@@ -26,11 +25,11 @@ export function useRunAction(): (task: Task) => Promise<void> {
         if (error instanceof ProRequiredError) {
           openPaywall(error.feature, () => runAction(task));
         } else {
-          showToast({ tone: 'error', message: t('common.saveFailed') });
+          showToast({ tone: 'error', message: i18n.t('common.saveFailed') });
         }
       }
     },
-    [store, showToast, openPaywall, t],
+    [store, showToast, openPaywall],
   );
 }
 

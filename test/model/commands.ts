@@ -2,12 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 import { serializeBackup } from '../../src/domain/backup/backup';
 import { parseBackup } from '../../src/domain/backup/parseBackup';
-import type { CompanyData } from '../../src/domain/company/companyData';
 import { addDays } from '../../src/domain/dates/isoDate';
-import {
-  REMINDER_OFFSETS,
-  type TaxEvent,
-} from '../../src/domain/events/taxEvent';
+import { REMINDER_OFFSETS } from '../../src/domain/events/taxEvent';
 import type { Procedure } from '../../src/domain/procedures/procedure';
 import { restoreBackup } from '../../src/store/actions/backupActions';
 import { purchasePro } from '../../src/store/actions/billingActions';
@@ -31,89 +27,36 @@ import {
 } from '../../src/store/actions/procedureActions';
 import { setEventReminder } from '../../src/store/actions/reminderActions';
 import { profileArbitrary, profileChangesArbitrary } from '../arbitraries';
+import {
+  defineCommand,
+  defineCompanyCommand,
+  defineEventCommand,
+  pickItem,
+  type Command,
+} from './defineCommand';
 import { expectDeviceInSync, PRIVATE_TEXT } from './invariants';
 import { FAULTY_SERVICES, type ModelRun } from './ModelRun';
 import { assignInput, removeInputsOf } from './userInputs';
-
-export interface Command {
-  execute(run: ModelRun): Promise<unknown> | void;
-  toString(): string;
-}
-
-function defineCommand<Parameters>(
-  name: string,
-  parameters: fc.Arbitrary<Parameters>,
-  execute: (run: ModelRun, parameters: Parameters) => Promise<unknown> | void,
-): fc.Arbitrary<Command> {
-  return parameters.map(values => ({
-    execute: run => execute(run, values),
-    toString: () => `${name}(${JSON.stringify(values)})`,
-  }));
-}
-
-function pickItem<Item>(items: Item[], index: number): Item | undefined {
-  return items[index % items.length];
-}
-
-/** The command does nothing while there is no company. */
-function defineCompanyCommand<Parameters>(
-  name: string,
-  parameters: fc.Arbitrary<Parameters>,
-  execute: (
-    run: ModelRun,
-    companyData: CompanyData,
-    parameters: Parameters,
-  ) => Promise<unknown> | void,
-) {
-  return defineCommand(
-    name,
-    fc.tuple(fc.nat(4), parameters),
-    (run, [index, values]) => {
-      const companyData = pickItem(run.data.companies, index);
-      return companyData && execute(run, companyData, values);
-    },
-  );
-}
-
-/** Picks among the next few events, so that commands often meet on the same one. */
-function defineEventCommand<Parameters>(
-  name: string,
-  parameters: fc.Arbitrary<Parameters>,
-  execute: (
-    run: ModelRun,
-    event: TaxEvent,
-    parameters: Parameters,
-  ) => Promise<unknown>,
-) {
-  return defineCompanyCommand(
-    name,
-    fc.tuple(fc.nat(11), parameters),
-    (run, { events }, [index, values]) => {
-      const { today } = run.store.state.getState();
-      const event = pickItem(
-        events.filter(({ due }) => due >= today),
-        index,
-      );
-      return event && execute(run, event, values);
-    },
-  );
-}
 
 function getDateIn(run: ModelRun, dayCount: number) {
   return addDays(run.store.state.getState().today, dayCount);
 }
 
-const none = fc.constant(null);
+const noParameters = fc.constant(null);
 
-const toggleEvent = defineEventCommand('toggleEvent', none, (run, event) => {
-  const isOpen = event.status === 'open';
-  return run.saveChange(
-    (isOpen ? markEventDone : reopenEvent)(run.store, event),
-    assignInput(run.acknowledgedInputs, event.id, {
-      status: isOpen ? 'done' : 'open',
-    }),
-  );
-});
+const toggleEvent = defineEventCommand(
+  'toggleEvent',
+  noParameters,
+  (run, event) => {
+    const isOpen = event.status === 'open';
+    return run.saveChange(
+      (isOpen ? markEventDone : reopenEvent)(run.store, event),
+      assignInput(run.acknowledgedInputs, event.id, {
+        status: isOpen ? 'done' : 'open',
+      }),
+    );
+  },
+);
 
 const writeMemo = defineEventCommand(
   'writeMemo',
@@ -216,7 +159,7 @@ const createCompany = defineCommand(
 
 const removeCompany = defineCompanyCommand(
   'removeCompany',
-  none,
+  noParameters,
   (run, { company }) =>
     run.saveChange(
       deleteCompany(run.store, company.id),
@@ -224,7 +167,7 @@ const removeCompany = defineCompanyCommand(
     ),
 );
 
-const saveBackup = defineCompanyCommand('saveBackup', none, run => {
+const saveBackup = defineCompanyCommand('saveBackup', noParameters, run => {
   run.backup = {
     json: serializeBackup(run.data, run.services.clock.getNow()),
     inputs: run.acknowledgedInputs,
@@ -233,7 +176,7 @@ const saveBackup = defineCompanyCommand('saveBackup', none, run => {
 
 const restoreSavedBackup = defineCommand(
   'restoreBackup',
-  none,
+  noParameters,
   run =>
     run.backup &&
     run.saveChange(
@@ -249,28 +192,33 @@ const toggleReminder = defineEventCommand(
     run.settleAction(setEventReminder(run.store, event, offsetDays, isOn)),
 );
 
-const toggleCalendarSync = defineCommand('toggleCalendarSync', none, run =>
-  run.settleAction(
-    (run.data.settings.calendarSync ? disableCalendarSync : enableCalendarSync)(
-      run.store,
+const toggleCalendarSync = defineCommand(
+  'toggleCalendarSync',
+  noParameters,
+  run =>
+    run.settleAction(
+      (run.data.settings.calendarSync
+        ? disableCalendarSync
+        : enableCalendarSync)(run.store),
     ),
-  ),
 );
 
-const purchase = defineCommand('purchase', none, run =>
+const buyPro = defineCommand('buyPro', noParameters, run =>
   run.settleAction(purchasePro(run.store)),
 );
 
 const expireSubscription = defineCommand(
   'expireSubscription',
-  none,
+  noParameters,
   ({ services }) => {
     services.billing.isSubscribed = false;
     services.lifecycle.enterForeground();
   },
 );
 
-const restartApp = defineCommand('restartApp', none, run => run.restartApp());
+const restartApp = defineCommand('restartApp', noParameters, run =>
+  run.restartApp(),
+);
 
 const advanceClock = defineCommand(
   'advanceClock',
@@ -318,18 +266,22 @@ const denyPermission = defineCommand(
   },
 );
 
-const recoverServices = defineCommand('recoverServices', none, async run => {
-  await run.recoverServices();
-  expectDeviceInSync(run);
-});
+const recoverServices = defineCommand(
+  'recoverServices',
+  noParameters,
+  async run => {
+    await run.recoverServices();
+    expectDeviceInSync(run);
+  },
+);
 
-function weigh(weight: number, ...commands: fc.Arbitrary<Command>[]) {
+function assignWeight(weight: number, ...commands: fc.Arbitrary<Command>[]) {
   return commands.map(arbitrary => ({ weight, arbitrary }));
 }
 
 export const commandArbitrary = fc.oneof(
-  ...weigh(5, toggleEvent, writeMemo, setFault),
-  ...weigh(
+  ...assignWeight(5, toggleEvent, writeMemo, setFault),
+  ...assignWeight(
     2,
     editProfile,
     recordProcedure,
@@ -338,14 +290,14 @@ export const commandArbitrary = fc.oneof(
     restoreSavedBackup,
     advanceClock,
   ),
-  ...weigh(
+  ...assignWeight(
     1,
     removeProcedure,
     createCompany,
     removeCompany,
     toggleReminder,
     toggleCalendarSync,
-    purchase,
+    buyPro,
     expireSubscription,
     setWriteFault,
     completeHungCalls,

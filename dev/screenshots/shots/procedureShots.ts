@@ -50,10 +50,7 @@ async function recordFirstHire(app: PreviewPage) {
 
 async function openFirstHire(app: PreviewPage) {
   await recordFirstHire(app);
-  await click(
-    app.page,
-    app.t('procedures.progress', { doneCount: 0, totalCount: 5 }),
-  );
+  await click(app.page, '0/5');
 }
 
 export const shots: Shot[] = [
@@ -155,10 +152,7 @@ export const shots: Shot[] = [
     scenario: 'long-name',
     open: async app => {
       await openProcedures(app);
-      await click(
-        app.page,
-        app.t('procedures.progress', { doneCount: 0, totalCount: 2 }),
-      );
+      await click(app.page, '0/2');
     },
   },
   {

@@ -22,12 +22,17 @@ import { ScheduleFilters } from './ScheduleFilters';
 import { ScheduleList } from './ScheduleList';
 import { buildSchedule, NO_FILTER } from './scheduleSections';
 
+const NO_IDS: string[] = [];
+
 function ScheduleContent({ companyData }: SelectedCompanyProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const year = useAppState(state => selectYear(state, companyData));
-  const pinnedIds = useAppState(state => state.recentlyToggledIds);
+  // A tick on another screen has no row here to hold in position.
+  const pinnedIds = useAppState(state =>
+    navigation.isFocused() ? state.recentlyToggledIds : NO_IDS,
+  );
   const [filter, setFilter] = useState(NO_FILTER);
   const schedule = buildSchedule({
     companyData,

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { Button } from '../../components/Button';
 import { CompanyStrip } from '../../components/company/CompanyStrip';
+import { withSelectedCompany } from '../../components/company/withSelectedCompany';
 import { YearPickerStrip } from '../../components/company/YearPickerStrip';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
@@ -30,7 +31,6 @@ import { listSimulationYears } from '../../domain/simulator/simulationYears';
 import { useAppState, useToday } from '../../hooks/useAppStore';
 import { usePaywall } from '../../hooks/usePaywall';
 import type { SimulatorScreenProps } from '../../navigation/simulatorRoutes';
-import { selectCompanyData } from '../../store/selectors';
 import { AllowanceNotice } from './AllowanceNotice';
 import { RecentRuns } from './RecentRuns';
 
@@ -158,12 +158,8 @@ function SimulatorForm({
   );
 }
 
-export function SimulatorScreen(props: SimulatorProps) {
-  const companyData = useAppState(selectCompanyData);
-  return companyData ? (
-    <SimulatorForm {...props} companyData={companyData} />
-  ) : null;
-}
+export const SimulatorScreen =
+  withSelectedCompany<SimulatorProps>(SimulatorForm);
 
 const styles = StyleSheet.create({
   content: { gap: 16, paddingHorizontal: GUTTER, paddingTop: GUTTER },

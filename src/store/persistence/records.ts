@@ -67,12 +67,21 @@ function splitCompanyData(data: CompanyData): [string, StoredRecord][] {
   ];
 }
 
+// An unchanged company keeps its identity, so a write splits only the company that changed.
+const recordsByCompany = new WeakMap<CompanyData, [string, StoredRecord][]>();
+
+function getCompanyRecords(data: CompanyData): [string, StoredRecord][] {
+  const records = recordsByCompany.get(data) ?? splitCompanyData(data);
+  recordsByCompany.set(data, records);
+  return records;
+}
+
 /** Returns the record of each storage key, the root included. */
 export function splitIntoRecords(data: AppData): Map<string, StoredRecord> {
   const { companies, ...appRecord } = data;
   const records = new Map([
     [APP_KEY, appRecord],
-    ...companies.flatMap(splitCompanyData),
+    ...companies.flatMap(getCompanyRecords),
   ]);
   const keys = [...records.keys()];
   return records.set(ROOT_KEY, { formatVersion: STORAGE_FORMAT_VERSION, keys });
