@@ -5,6 +5,7 @@ import { parseBackup } from '../../src/domain/backup/parseBackup';
 import { addDays } from '../../src/domain/dates/isoDate';
 import { REMINDER_OFFSETS } from '../../src/domain/events/taxEvent';
 import type { Procedure } from '../../src/domain/procedures/procedure';
+import { planDeletion } from '../../src/domain/procedures/procedurePlan';
 import { restoreBackup } from '../../src/store/actions/backupActions';
 import { purchasePro } from '../../src/store/actions/billingActions';
 import {
@@ -129,16 +130,20 @@ const recordProcedure = defineCompanyCommand(
 const removeProcedure = defineCompanyCommand(
   'removeProcedure',
   fc.nat(2),
-  (run, { company, procedures }, index) => {
-    const procedure = pickItem(procedures, index);
-    return (
-      procedure &&
-      run.saveChange(
-        deleteProcedure(run.store, company.id, procedure.id, {
-          updatesProfile: true,
-        }),
-        removeInputsOf(run.acknowledgedInputs, procedure.id),
-      )
+  (run, companyData, index) => {
+    const procedure = pickItem(companyData.procedures, index);
+    if (!procedure) {
+      return;
+    }
+    // The confirmation lists these: the procedure, and the start of pay that was recorded with it.
+    const deletedIds = planDeletion(companyData, procedure.id).removed.map(
+      ({ id }) => id,
+    );
+    return run.saveChange(
+      deleteProcedure(run.store, companyData.company.id, procedure.id, {
+        updatesProfile: true,
+      }),
+      deletedIds.reduce(removeInputsOf, run.acknowledgedInputs),
     );
   },
 );

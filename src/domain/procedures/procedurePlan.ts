@@ -1,6 +1,7 @@
 import type { Company } from '../company/company';
 import type { CompanyData } from '../company/companyData';
 import {
+  hasUserInput,
   regenerateEvents,
   type GenerationContext,
 } from '../events/regenerateEvents';
@@ -140,6 +141,21 @@ export interface PlanOptions {
   updatesProfile: boolean;
 }
 
+/** An edit can make a hire's start of pay unnecessary. One that has a tick or memo stays. */
+function listPreservedProcedures(
+  { events, removedEvents }: CompanyData,
+  { added, removed }: ProcedurePlan,
+): Procedure[] {
+  const isDeletion = added.length === 0;
+  const eventsWithInput = [...events, ...removedEvents].filter(hasUserInput);
+  return removed.filter(
+    ({ id }) =>
+      !isDeletion &&
+      !added.some(procedure => procedure.id === id) &&
+      eventsWithInput.some(event => event.procedureId === id),
+  );
+}
+
 export function applyPlan(
   data: CompanyData,
   plan: ProcedurePlan,
@@ -156,8 +172,10 @@ export function applyPlan(
   const company = updatesProfile
     ? applyScopeChanges(data.company, plan.scopeChanges)
     : data.company;
-  return regenerateEvents(
-    { ...data, company, procedures: [...retained, ...plan.added] },
-    context,
-  );
+  const procedures = [
+    ...retained,
+    ...listPreservedProcedures(data, plan),
+    ...plan.added,
+  ];
+  return regenerateEvents({ ...data, company, procedures }, context);
 }

@@ -61,20 +61,9 @@ export function createWidgetReconciler({
   services: { widgetStore, clock },
   state,
 }: StoreCore): Reconciler {
-  /** The document cannot be read back. Null while its content is unknown. */
-  let writtenJson: string | null = null;
-
-  /** Records `json` even when the write completes after its timeout. */
-  async function writeJson(json: string): Promise<void> {
-    writtenJson = null;
-    await widgetStore.writeWidgetData(json);
-    writtenJson = json;
-  }
-
-  return createReconciler(clock, async ({ callDevice }) => {
+  // The document cannot be read back, so every run writes it. That also repairs a stale one.
+  return createReconciler(clock, ({ callDevice }) => {
     const json = JSON.stringify(planWidgetData(state.getState()));
-    if (json !== writtenJson) {
-      await callDevice(writeJson(json));
-    }
+    return callDevice(widgetStore.writeWidgetData(json));
   });
 }
