@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -23,7 +23,7 @@ export function DoneControl({ event }: { event: TaxEvent }) {
     );
   }
   return (
-    <Row isWrapping style={styles.row}>
+    <Row gap={16} isWrapping style={styles.row}>
       <Row gap={6} style={styles.shrink}>
         <Icon name="check-circle" size={22} color="success" />
         <AppText color="success" isBold style={styles.shrink}>
@@ -32,16 +32,19 @@ export function DoneControl({ event }: { event: TaxEvent }) {
           })}
         </AppText>
       </Row>
-      <Button
-        label={t('detail.reopen')}
-        variant="outline"
-        onPress={() => toggleEvent(event)}
-      />
+      <View style={styles.grow}>
+        <Button
+          label={t('detail.reopen')}
+          variant="outline"
+          onPress={() => toggleEvent(event)}
+        />
+      </View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'space-between', rowGap: 8 },
+  row: { rowGap: 8 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
 });
