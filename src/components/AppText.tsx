@@ -12,7 +12,7 @@ export interface AppTextProps extends TextProps {
   color?: ColorName;
   isBold?: boolean;
   isCentered?: boolean;
-  /** For text in a fixed bar or a grid. */
+  /** For text in a fixed bar, a grid or a pill, and for figures that are large already. */
   isCompact?: boolean;
 }
 

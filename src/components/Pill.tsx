@@ -34,6 +34,7 @@ export function Pill({ text, tone, isLarge }: PillProps) {
       }
     >
       <AppText
+        isCompact
         size={isLarge ? 'row' : 'secondary'}
         color={content}
         isBold

@@ -24,12 +24,12 @@ export function SectionTitle({
     <Row isWrapping style={isListHeader && styles.listHeader}>
       <Row style={styles.heading}>
         {icon && <Icon name={icon} size={18} />}
-        <AppText role="heading" color="primary" isBold style={styles.title}>
+        <AppText role="heading" color="primary" isBold style={styles.text}>
           {title}
         </AppText>
       </Row>
       {typeof trailing === 'string' ? (
-        <AppText size="secondary" color="textSecondary">
+        <AppText size="secondary" color="textSecondary" style={styles.text}>
           {trailing}
         </AppText>
       ) : (
@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   heading: { flexGrow: 1, flexShrink: 1 },
-  title: { flexShrink: 1 },
+  text: { flexShrink: 1 },
   section: { gap: 8 },
 });

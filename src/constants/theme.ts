@@ -102,7 +102,7 @@ export const textSizes = {
   tab: { fontSize: 11, lineHeight: 16 },
 };
 
-/** Text in fixed bars and in grids stops growing here, so that the content keeps its room at 200%. */
+/** Compact text stops growing here, so that the content keeps its room at 200%. */
 export const MAX_COMPACT_FONT_SCALE = 1.4;
 
 export const GUTTER = 16;

@@ -80,6 +80,7 @@ export function MonthCalendar({
         <Fill>
           <AppText
             role="heading"
+            isCompact
             aria-live="polite"
             size={isPicker ? 'row' : 'bar'}
             isBold
@@ -87,7 +88,7 @@ export function MonthCalendar({
           >
             {formatDate(t, getMonthStart(month), 'yearMonth')}
             {!isPicker && reiwaYear > 1 && (
-              <AppText size="secondary" color="textSecondary">
+              <AppText size="secondary" color="textSecondary" isCompact>
                 {t('formats.era', { year: reiwaYear })}
               </AppText>
             )}

@@ -38,6 +38,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
+                isCompact
                 color={isSelected ? 'onPrimary' : 'text'}
                 isBold={isSelected}
                 isCentered

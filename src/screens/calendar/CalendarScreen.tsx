@@ -74,7 +74,7 @@ function CalendarContent({ companyData }: SelectedCompanyProps) {
               onPress={showToday}
               style={styles.todayButton}
             >
-              <AppText color="onHeader" isBold>
+              <AppText isCompact color="onHeader" isBold>
                 {t('common.datePicker.today')}
               </AppText>
             </Touchable>

@@ -18,7 +18,7 @@ export function PaywallHero({ feature }: { feature?: ProFeature }) {
       <View style={styles.badge}>
         <Pill tone="accent" text={t('pro.badge')} />
       </View>
-      <AppText role="heading" size="figure" color="onHeader" isBold>
+      <AppText role="heading" isCompact size="figure" color="onHeader" isBold>
         {t(`pro.headlines.${headline}.title`)}
       </AppText>
       <AppText color="onHeaderSecondary">

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Pill } from '../../components/Pill';
 import { LockedReminders } from '../../components/reminders/LockedReminders';
 import { OffsetChips } from '../../components/reminders/OffsetChips';
 import { ReminderNotice } from '../../components/reminders/ReminderNotice';
 import { useReminderAction } from '../../components/reminders/useReminderAction';
-import { Fill, Row } from '../../components/Row';
+import { Row } from '../../components/Row';
 import { useAppState } from '../../hooks/useAppStore';
 import { setDefaultReminder } from '../../store/actions/reminderActions';
 import { selectIsPro } from '../../store/selectors';
@@ -18,10 +19,8 @@ export function DefaultReminders() {
   const offsets = useAppState(state => state.data.settings.reminderOffsets);
   return (
     <SettingsPanel>
-      <Row>
-        <Fill>
-          <AppText size="row">{t('reminders.title')}</AppText>
-        </Fill>
+      <Row isWrapping style={styles.heading}>
+        <AppText size="row">{t('reminders.title')}</AppText>
         {isPro ? (
           <AppText size="secondary" color="textSecondary">
             {t('reminders.defaultsHint')}
@@ -48,3 +47,7 @@ export function DefaultReminders() {
     </SettingsPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between' },
+});

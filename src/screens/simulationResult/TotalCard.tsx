@@ -30,7 +30,7 @@ export function TotalCard({ run }: { run: SimulationRun }) {
             t('formats.separator'),
           )}
         </AppText>
-        <AppText size="figure" isBold>
+        <AppText isCompact size="figure" isBold>
           {formatPayableTotal(t, run.results)}
         </AppText>
       </View>
