@@ -1,11 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  memo,
-  startTransition,
-  useEffect,
-  useState,
-  type ComponentType,
-} from 'react';
+import { memo, useEffect, useState, type ComponentType } from 'react';
 import type { CompanyData } from '../../domain/company/companyData';
 import { useAppState } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
@@ -27,7 +21,8 @@ function useValueWhenVisible<Value>(value: Value): Value {
     setRenderedValue(value);
   }
   useEffect(() => {
-    const updateValue = () => startTransition(() => setRenderedValue(value));
+    // Not a transition: `SectionList` mixes old and new sections after an interrupted render.
+    const updateValue = () => setRenderedValue(value);
     return isStale
       ? clock.setTimer(updateValue, HIDDEN_UPDATE_DELAY_MS)
       : undefined;
