@@ -7,7 +7,7 @@ import { SwitchIndicator } from './forms/SwitchIndicator';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Pill, type PillTone } from './Pill';
-import { Fill } from './Row';
+import { RowText } from './RowText';
 import { joinLabel, Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -44,16 +44,7 @@ export function ListRow({
   const content = (
     <>
       <IconTile name={icon} />
-      <Fill>
-        <AppText size="row" isBold={isTitleBold}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText size="secondary" color="textSecondary">
-            {subtitle}
-          </AppText>
-        )}
-      </Fill>
+      <RowText title={title} subtitle={subtitle} isTitleBold={isTitleBold} />
       {value !== undefined && (
         <AppText size="secondary" color="textSecondary" style={styles.value}>
           {value}

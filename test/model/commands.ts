@@ -1,4 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 import { serializeBackup } from '../../src/domain/backup/backup';
 import { parseBackup } from '../../src/domain/backup/parseBackup';
@@ -32,18 +31,27 @@ import {
   defineCommand,
   defineCompanyCommand,
   defineEventCommand,
+  noParameters,
   pickItem,
   type Command,
 } from './defineCommand';
-import { expectDeviceInSync, PRIVATE_TEXT } from './invariants';
-import { FAULTY_SERVICES, type ModelRun } from './ModelRun';
+import {
+  advanceClock,
+  completeHungCalls,
+  denyPermission,
+  expireSubscription,
+  recoverServices,
+  restartApp,
+  setFault,
+  setWriteFault,
+} from './deviceCommands';
+import { PRIVATE_TEXT } from './invariants';
+import type { ModelRun } from './ModelRun';
 import { assignInput, removeInputsOf } from './userInputs';
 
 function getDateIn(run: ModelRun, dayCount: number) {
   return addDays(run.store.state.getState().today, dayCount);
 }
-
-const noParameters = fc.constant(null);
 
 const toggleEvent = defineEventCommand(
   'toggleEvent',
@@ -210,74 +218,6 @@ const toggleCalendarSync = defineCommand(
 
 const buyPro = defineCommand('buyPro', noParameters, run =>
   run.settleAction(purchasePro(run.store)),
-);
-
-const expireSubscription = defineCommand(
-  'expireSubscription',
-  noParameters,
-  ({ services }) => {
-    services.billing.isSubscribed = false;
-    services.lifecycle.enterForeground();
-  },
-);
-
-const restartApp = defineCommand('restartApp', noParameters, run =>
-  run.restartApp(),
-);
-
-const advanceClock = defineCommand(
-  'advanceClock',
-  fc.constantFrom(1, 1, 10, 90, 430),
-  ({ services }, dayCount) => {
-    const { clock, lifecycle } = services;
-    lifecycle.enterBackground();
-    clock.setNow(
-      new Date(clock.getNow().getTime() + dayCount * millisecondsInDay),
-    );
-    lifecycle.enterForeground();
-  },
-);
-
-const setFault = defineCommand(
-  'setFault',
-  fc.tuple(
-    fc.constantFrom(...FAULTY_SERVICES),
-    fc.constantFrom('fail', 'hang', 'succeed'),
-  ),
-  ({ services }, [name, mode]) => services[name].faults.setMode(mode),
-);
-
-// Reads succeed, so that a run stops halfway through its writes.
-const setWriteFault = defineCommand(
-  'setWriteFault',
-  fc.constantFrom('fail', 'hang'),
-  ({ services }, mode) => {
-    services.reminders.faults.setMode(mode, 'scheduleReminder');
-    services.calendar.faults.setMode(mode, 'upsertEvent');
-  },
-);
-
-const completeHungCalls = defineCommand(
-  'completeHungCalls',
-  fc.constantFrom(...FAULTY_SERVICES),
-  ({ services }, name) => services[name].faults.completeHungCalls(),
-);
-
-const denyPermission = defineCommand(
-  'denyPermission',
-  fc.constantFrom('reminders', 'calendar'),
-  ({ services }, name) => {
-    services[name].permissionState = 'denied';
-  },
-);
-
-const recoverServices = defineCommand(
-  'recoverServices',
-  noParameters,
-  async run => {
-    await run.recoverServices();
-    expectDeviceInSync(run);
-  },
 );
 
 function assignWeight(weight: number, ...commands: fc.Arbitrary<Command>[]) {

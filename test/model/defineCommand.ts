@@ -8,6 +8,8 @@ export interface Command {
   toString(): string;
 }
 
+export const noParameters = fc.constant(null);
+
 export function defineCommand<Parameters>(
   name: string,
   parameters: fc.Arbitrary<Parameters>,

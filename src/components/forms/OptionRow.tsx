@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Pill } from '../Pill';
-import { Fill } from '../Row';
+import { RowText } from '../RowText';
 import { joinLabel, Touchable } from '../Touchable';
 
 interface OptionRowProps {
@@ -37,16 +36,7 @@ export function OptionRow({
         size={22}
         color={isSelected ? 'primary' : 'textSecondary'}
       />
-      <Fill>
-        <AppText size="row" isBold={isSelected}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText size="secondary" color="textSecondary">
-            {subtitle}
-          </AppText>
-        )}
-      </Fill>
+      <RowText title={title} subtitle={subtitle} isTitleBold={isSelected} />
       {badge !== undefined && <Pill text={badge} tone="info" />}
       {icon && <Icon name={icon} size={22} color="textSecondary" />}
     </Touchable>
