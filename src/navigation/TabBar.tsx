@@ -1,13 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { useServices } from '../hooks/useServices';
 import { createThemedStyles } from '../hooks/useTheme';
 import type { TabParamList } from './routes';
+import { usePreloadTabs } from './usePreloadTabs';
 
 const TABS: { name: keyof TabParamList; icon: IconName }[] = [
   { name: 'Home', icon: 'home-outline' },
@@ -17,22 +16,10 @@ const TABS: { name: keyof TabParamList; icon: IconName }[] = [
   { name: 'Simulator', icon: 'calculator-variant-outline' },
 ];
 
-// These two take the longest to mount. They do so one at a time, while the user reads Home.
-const PRELOADS = [
-  { name: 'Schedule', delayMs: 600 },
-  { name: 'Calendar', delayMs: 1200 },
-];
-
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { clock } = useServices();
-  useEffect(() => {
-    const cancelFunctions = PRELOADS.map(({ name, delayMs }) =>
-      clock.setTimer(() => navigation.preload(name), delayMs),
-    );
-    return () => cancelFunctions.forEach(cancelTimer => cancelTimer());
-  }, [clock, navigation]);
+  usePreloadTabs(navigation);
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
