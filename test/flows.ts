@@ -1,18 +1,18 @@
-import { press, typeText } from './renderApp';
+import { pressControl, typeText } from './renderApp';
 
 /** Adds "Sample KK": taxable, with a March year-end. `answerQuestions` runs before saving. */
 export async function createCompanyThroughOnboarding(
   answerQuestions?: () => Promise<void>,
 ): Promise<void> {
   await typeText('Company name', 'Sample KK');
-  await press('Mar', 'radio');
-  await press('Taxable', 'radio');
+  await pressControl('Mar', 'radio');
+  await pressControl('Taxable', 'radio');
   await answerQuestions?.();
-  await press('Create my deadlines');
+  await pressControl('Create my deadlines');
 }
 
 /** From Home. */
 export async function openCompanyForm(): Promise<void> {
-  await press('Settings');
-  await press(/^Company settings/);
+  await pressControl('Settings');
+  await pressControl(/^Company settings/);
 }

@@ -85,7 +85,7 @@ export type Role = 'button' | 'radio' | 'checkbox' | 'switch' | 'tab';
 let lastPressTimeMs = 0;
 
 /** Presses the one visible control with this role and accessible name, `delayMs` after the last press and at the same point. */
-export async function press(
+export async function pressControl(
   name: string | RegExp,
   role: Role = 'button',
   delayMs = 1000,

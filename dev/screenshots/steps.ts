@@ -1,16 +1,16 @@
 import type { RuleKey } from '../../src/domain/rules/ruleKeys';
 import type { TabParamList } from '../../src/navigation/routes';
-import { click, type PreviewPage } from '../../test/browser/preview';
+import { clickControl, type PreviewPage } from '../../test/browser/preview';
 
 export function openTab(
   { page, t }: PreviewPage,
   tab: keyof TabParamList,
 ): Promise<void> {
-  return click(page, t(`common.tabs.${tab}`), 'tab');
+  return clickControl(page, t(`common.tabs.${tab}`), 'tab');
 }
 
 export function openSettings({ page, t }: PreviewPage): Promise<void> {
-  return click(page, t('settings.title'));
+  return clickControl(page, t('settings.title'));
 }
 
 /** Opens the first row or link on the screen that has the rule's title. */
@@ -18,7 +18,7 @@ export function openEvent(
   { page, t }: PreviewPage,
   ruleKey: RuleKey,
 ): Promise<void> {
-  return click(page, t(`rules.${ruleKey}.title`));
+  return clickControl(page, t(`rules.${ruleKey}.title`));
 }
 
 export function scrollToText(

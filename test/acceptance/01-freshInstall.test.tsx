@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createCompanyThroughOnboarding } from '../flows';
-import { press, renderApp } from '../renderApp';
+import { pressControl, renderApp } from '../renderApp';
 
 describe.each([
   { today: '2027-01-11', expectedDue: 'Mon 31 May 2027' },
@@ -25,7 +25,7 @@ test('acceptance 1: a final return on Home opens its detail', async () => {
   await renderApp();
   await createCompanyThroughOnboarding();
 
-  await press(/^Final returns, Corporate, Corporate tax/);
+  await pressControl(/^Final returns, Corporate, Corporate tax/);
 
   expect(
     screen.getByText('Corporation Tax Act, Arts. 74, 75-2'),

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { createCompanyThroughOnboarding } from '../flows';
-import { press, renderApp } from '../renderApp';
+import { pressControl, renderApp } from '../renderApp';
 
 test('acceptance 2: the half-year scheme gives one withholding payment in July and no monthly ones', async () => {
   await renderApp({ today: '2027-04-10' });
   await createCompanyThroughOnboarding(() =>
-    press('Half-year withholding scheme', 'switch'),
+    pressControl('Half-year withholding scheme', 'switch'),
   );
 
-  await press('Schedule', 'tab');
-  await press('Withholding', 'radio');
+  await pressControl('Schedule', 'tab');
+  await pressControl('Withholding', 'radio');
 
   expect(screen.getByRole('heading', { name: 'July 2027' })).toBeOnTheScreen();
   // 10 July 2027 is a Saturday.

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createCompanyThroughOnboarding, openCompanyForm } from '../flows';
 import { listScheduleRows } from '../listScheduleRows';
-import { press, renderApp } from '../renderApp';
+import { pressControl, renderApp } from '../renderApp';
 
 async function openConsumptionSchedule() {
-  await press('Schedule', 'tab');
-  await press('Consumption', 'radio');
+  await pressControl('Schedule', 'tab');
+  await pressControl('Consumption', 'radio');
 }
 
 describe.each([
@@ -19,7 +19,7 @@ describe.each([
 
     beforeEach(async () => {
       await renderApp({ today });
-      await createCompanyThroughOnboarding(() => press('11', 'radio'));
+      await createCompanyThroughOnboarding(() => pressControl('11', 'radio'));
     });
 
     test('the Schedule shows the 11 interims of the year', async () => {
@@ -35,9 +35,9 @@ describe.each([
 
     test('setting the company to exempt removes them all', async () => {
       await openCompanyForm();
-      await press('Exempt', 'radio');
-      await press('Save');
-      await press('Back');
+      await pressControl('Exempt', 'radio');
+      await pressControl('Save');
+      await pressControl('Back');
 
       await openConsumptionSchedule();
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompanyData } from '../builders';
-import { press, renderApp } from '../renderApp';
+import { pressControl, renderApp } from '../renderApp';
 
 test('acceptance 4: a Sunday deadline shows the Monday and the original Sunday', async () => {
   await renderApp({ companies: [buildCompanyData()] });
 
-  await press(/^Statutory payment reports/);
+  await pressControl(/^Statutory payment reports/);
 
   expect(screen.getByText('Original date').parent).toHaveTextContent(
     'Original dateSun 31 Jan',

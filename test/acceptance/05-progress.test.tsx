@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { TOGGLE_SETTLE_MS } from '../../src/store/actions/eventActions';
 import { buildCompanyData } from '../builders';
-import { advanceClock, press, renderApp } from '../renderApp';
+import { advanceClock, pressControl, renderApp } from '../renderApp';
 
 const TICKED_ROWS = [
   /Resident tax payment, Dec/,
@@ -15,7 +15,7 @@ async function markFourOfFortyDone() {
   const services = await renderApp({ companies: [company] });
   expect(screen.getByText('0/40')).toBeOnTheScreen();
   for (const name of TICKED_ROWS) {
-    await press(name, 'checkbox');
+    await pressControl(name, 'checkbox');
   }
   await advanceClock(services, TOGGLE_SETTLE_MS);
 }
@@ -33,9 +33,9 @@ test('acceptance 5: four ticks make the progress read 4/40', async () => {
 test('acceptance 5: ticked events leave the open filter', async () => {
   await markFourOfFortyDone();
 
-  await press('Schedule', 'tab');
-  await press('Open 36', 'radio');
-  await press('Annual', 'radio');
+  await pressControl('Schedule', 'tab');
+  await pressControl('Open 36', 'radio');
+  await pressControl('Annual', 'radio');
 
   expect(screen.getByText('Depreciable asset return')).toBeOnTheScreen();
   expect(screen.queryByText('Statutory payment reports')).toBeNull();

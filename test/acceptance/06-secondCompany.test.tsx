@@ -5,13 +5,13 @@ import {
   openCompanyList,
   queryPaywall,
 } from '../app/billing/billingFlows';
-import { press, readSavedData, renderApp } from '../renderApp';
+import { pressControl, readSavedData, renderApp } from '../renderApp';
 
 test('acceptance 6: adding a second company on the free plan opens the Paywall and creates none', async () => {
   const services = await renderApp({ companies: buildCompanies(1) });
   await openCompanyList();
 
-  await press('Add a company');
+  await pressControl('Add a company');
 
   expect(queryPaywall()).toBeOnTheScreen();
   expect(screen.getByText('All your companies in one place')).toBeOnTheScreen();
@@ -21,9 +21,9 @@ test('acceptance 6: adding a second company on the free plan opens the Paywall a
 test('acceptance 6: a purchase continues into the company form', async () => {
   await renderApp({ companies: buildCompanies(1) });
   await openCompanyList();
-  await press('Add a company');
+  await pressControl('Add a company');
 
-  await press(BUY_LABEL);
+  await pressControl(BUY_LABEL);
 
   expect(screen.getByLabelText('Company name')).toBeOnTheScreen();
 });

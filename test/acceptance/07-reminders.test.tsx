@@ -7,7 +7,7 @@ import {
   setUpJapanTimeZone,
   waitForReconcilers,
 } from '../reconcilerSetup';
-import { press } from '../renderApp';
+import { pressControl } from '../renderApp';
 
 setUpJapanTimeZone();
 
@@ -24,7 +24,7 @@ async function switchAllOffsetsOn() {
   });
   await openEventDetail(services, event);
   for (const name of ['D-30', 'D-14', 'D-7', 'D-3', 'D-1']) {
-    await press(name, 'checkbox');
+    await pressControl(name, 'checkbox');
   }
   return services;
 }
@@ -39,7 +39,7 @@ test('acceptance 7: an event due in 20 days gets only the 14, 7, 3 and 1-day rem
 test('acceptance 7: marking the event done cancels its reminders', async () => {
   const services = await switchAllOffsetsOn();
 
-  await press('Mark as done');
+  await pressControl('Mark as done');
   await waitForReconcilers(services);
 
   expect(services.reminders.getPendingNotifications()).toEqual([]);
@@ -47,10 +47,10 @@ test('acceptance 7: marking the event done cancels its reminders', async () => {
 
 test('acceptance 7: Undo restores the reminders', async () => {
   const services = await switchAllOffsetsOn();
-  await press('Mark as done');
+  await pressControl('Mark as done');
   await waitForReconcilers(services);
 
-  await press('Undo');
+  await pressControl('Undo');
   await waitForReconcilers(services);
 
   expect(listPendingOffsets(services, event)).toEqual([14, 7, 3, 1]);

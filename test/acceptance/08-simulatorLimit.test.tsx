@@ -5,7 +5,7 @@ import {
   spendFreeRun,
   SUBMIT_LABEL,
 } from '../app/simulator/simulatorFlows';
-import { press, readSavedData } from '../renderApp';
+import { pressControl, readSavedData } from '../renderApp';
 
 test("acceptance 8: a free user's first run of the year shows results", async () => {
   await openSimulator();
@@ -21,9 +21,9 @@ test("acceptance 8: a free user's first run of the year shows results", async ()
 test('acceptance 8: a second run opens the Paywall and is not made', async () => {
   const services = await openSimulator();
   await spendFreeRun();
-  await press('Back');
+  await pressControl('Back');
 
-  await press(SUBMIT_LABEL);
+  await pressControl(SUBMIT_LABEL);
 
   expect(screen.getByText('Kijitsu Pro')).toBeOnTheScreen();
   expect((await readSavedData(services)).simulationRuns).toHaveLength(1);

@@ -1,7 +1,7 @@
 import { buildCompanyData } from '../builders';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { renderProApp, waitForReconcilers } from '../reconcilerSetup';
-import { press, readSavedData } from '../renderApp';
+import { pressControl, readSavedData } from '../renderApp';
 
 const companies = [
   buildCompanyData({ id: 'kept', name: 'Kept KK' }),
@@ -21,10 +21,10 @@ async function listMentionedCompanies(services: FakeServices) {
 }
 
 async function deleteCompany(services: FakeServices, name: string) {
-  await press('Settings');
-  await press(/^Manage companies/);
-  await press(`Delete ${name}`);
-  await press('Delete company');
+  await pressControl('Settings');
+  await pressControl(/^Manage companies/);
+  await pressControl(`Delete ${name}`);
+  await pressControl('Delete company');
   await waitForReconcilers(services);
 }
 

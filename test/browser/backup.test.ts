@@ -1,39 +1,39 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import type { Page } from 'playwright-core';
-import { click } from './preview';
+import { clickControl } from './preview';
 import { setUpBrowserTests } from './setUpBrowserTests';
 
 const testPage = setUpBrowserTests();
 
 async function downloadFile(page: Page, buttonName: string): Promise<Buffer> {
   const download = page.waitForEvent('download');
-  await click(page, buttonName);
+  await clickControl(page, buttonName);
   return readFileSync(await (await download).path());
 }
 
 async function pickFile(page: Page, buffer: Buffer): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
-  await click(page, 'Restore from a backup');
+  await clickControl(page, 'Restore from a backup');
   const file = { name: 'backup.json', mimeType: 'application/json', buffer };
   await (await chooser).setFiles(file);
 }
 
 async function openExportSheet(page: Page): Promise<void> {
-  await click(page, 'Schedule', 'tab');
-  await click(page, 'Export');
+  await clickControl(page, 'Schedule', 'tab');
+  await clickControl(page, 'Export');
 }
 
 testPage(
   'a downloaded backup restores after the data is gone',
   { scenario: 'sample' },
   async ({ page }) => {
-    await click(page, 'Settings');
+    await clickControl(page, 'Settings');
     const backup = await downloadFile(page, 'Save a backup');
     await page.goto(page.url().replace('scenario=sample', 'scenario=fresh'));
 
     await pickFile(page, backup);
-    await click(page, /^Restore$/);
+    await clickControl(page, /^Restore$/);
 
     await page.getByText('35/55').waitFor();
   },
@@ -50,7 +50,7 @@ testPage(
   { scenario: 'pro' },
   async ({ page }) => {
     await openExportSheet(page);
-    await click(page, 'CSV', 'radio');
+    await clickControl(page, 'CSV', 'radio');
 
     const csv = await downloadFile(page, 'Export as CSV');
 
@@ -65,7 +65,7 @@ testPage(
     await openExportSheet(page);
     const newTab = page.context().waitForEvent('page');
 
-    await click(page, 'Export as PDF');
+    await clickControl(page, 'Export as PDF');
 
     const heading = (await newTab).getByRole('heading', { level: 1 });
     assert.equal(await heading.textContent(), 'サンプル株式会社');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import type { Page } from 'playwright-core';
-import { click } from './preview';
+import { clickControl } from './preview';
 import { setUpBrowserTests } from './setUpBrowserTests';
 
 const testPage = setUpBrowserTests();
@@ -34,9 +34,9 @@ testPage(
   {},
   async ({ page }) => {
     await page.getByLabel('Company name').fill('Sample KK');
-    await click(page, 'Mar', 'radio');
-    await click(page, 'Create my deadlines');
-    await click(page, 'Withholding tax payment, Dec', 'checkbox');
+    await clickControl(page, 'Mar', 'radio');
+    await clickControl(page, 'Create my deadlines');
+    await clickControl(page, 'Withholding tax payment, Dec', 'checkbox');
     await page.getByText('Marked as done').waitFor();
 
     await page.reload();
@@ -49,7 +49,7 @@ testPage(
   'in Los Angeles, the calendar shows the dates and countdown of Tokyo',
   { scenario: 'sample', timeZone: 'America/Los_Angeles' },
   async ({ page }) => {
-    await click(page, 'Calendar', 'tab');
+    await clickControl(page, 'Calendar', 'tab');
 
     await page
       .getByRole('radio', { name: 'Tue 12 Jan 2027, 3 items', checked: true })
@@ -71,7 +71,7 @@ testPage(
   'a swipe moves the calendar to the next month',
   { scenario: 'sample' },
   async ({ page }) => {
-    await click(page, 'Calendar', 'tab');
+    await clickControl(page, 'Calendar', 'tab');
 
     await swipeLeft(page);
 
@@ -83,7 +83,7 @@ testPage(
   'dragging a sheet down closes it',
   { scenario: 'sample' },
   async ({ page }) => {
-    await click(page, 'Switch fiscal year');
+    await clickControl(page, 'Switch fiscal year');
     await page.getByRole('heading', { name: 'Choose a fiscal year' }).hover();
 
     await page.mouse.down();
@@ -98,7 +98,7 @@ testPage(
   'the focused memo stays visible when a keyboard shrinks the screen',
   { scenario: 'sample' },
   async ({ page }) => {
-    await click(page, 'Statutory payment reports');
+    await clickControl(page, 'Statutory payment reports');
     const memo = page.getByRole('textbox', { name: 'Memo' });
     await memo.evaluate(element => element.scrollIntoView({ block: 'end' }));
     await memo.click();

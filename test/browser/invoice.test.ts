@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { click } from './preview';
+import { clickControl } from './preview';
 import { setUpBrowserTests } from './setUpBrowserTests';
 
 const testPage = setUpBrowserTests();
@@ -8,16 +8,16 @@ testPage(
   'goes from an event through the store to the invoicing app, and comes back',
   { scenario: 'sample' },
   async ({ page }) => {
-    await click(page, /^Final returns, Consumption, Consumption tax/);
-    await click(page, 'Create an invoice');
-    await click(page, 'View on the App Store');
-    await click(page, 'Install and switch back');
-    await click(page, 'Registration no.');
+    await clickControl(page, /^Final returns, Consumption, Consumption tax/);
+    await clickControl(page, 'Create an invoice');
+    await clickControl(page, 'View on the App Store');
+    await clickControl(page, 'Install and switch back');
+    await clickControl(page, 'Registration no.');
     await page
       .getByLabel('Invoice registration number')
       .fill('ｔ７０００-０１２０-５０００２');
-    await click(page, 'Save');
-    await click(page, 'Continue to the app');
+    await clickControl(page, 'Save');
+    await clickControl(page, 'Continue to the app');
 
     const invoiceApp = page.getByRole('dialog', {
       name: 'Stand-in invoicing app',
@@ -30,7 +30,7 @@ testPage(
       'kijitsu://invoice-return',
     ]);
 
-    await click(page, 'Return: created');
+    await clickControl(page, 'Return: created');
 
     await page.getByText('Invoice created').waitFor();
     assert.equal(await page.getByRole('dialog').count(), 0);
@@ -42,7 +42,7 @@ testPage(
   "the panel's event link closes an open sheet and shows the event",
   { scenario: 'five-companies', width: 1000 },
   async ({ page }) => {
-    await click(page, 'Create an invoice');
+    await clickControl(page, 'Create an invoice');
 
     await page
       .getByRole('group', { name: 'Send a link' })

@@ -133,7 +133,7 @@ async function waitForSeparateTap(page: Page, control: Locator): Promise<Tap> {
 }
 
 /** Clicks the first control whose accessible name contains `name`, in the open sheet if there is one. */
-export async function click(
+export async function clickControl(
   page: Page,
   name: string | RegExp,
   role: Role = 'button',

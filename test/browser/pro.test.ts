@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { openSettings } from '../../dev/screenshots/steps';
-import { click } from './preview';
+import { clickControl } from './preview';
 import { setUpBrowserTests } from './setUpBrowserTests';
 
 const testPage = setUpBrowserTests();
@@ -11,10 +11,10 @@ testPage(
   async app => {
     const { page, t } = app;
     await openSettings(app);
-    await click(page, t('common.companySwitcher.manage'));
-    await click(page, t('companies.add'));
+    await clickControl(page, t('common.companySwitcher.manage'));
+    await clickControl(page, t('companies.add'));
 
-    await click(page, '¥2,400');
+    await clickControl(page, '¥2,400');
 
     await page.getByRole('heading', { name: t('company.addTitle') }).waitFor();
   },

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { click } from './preview';
+import { clickControl } from './preview';
 import { setUpBrowserTests } from './setUpBrowserTests';
 
 const testPage = setUpBrowserTests();
@@ -15,19 +15,19 @@ testPage(
   'a separation is recorded and its filings are ticked',
   { scenario: 'sample' },
   async ({ page }) => {
-    await click(page, 'Procedures', 'tab');
-    await click(page, /^Leaver$/);
+    await clickControl(page, 'Procedures', 'tab');
+    await clickControl(page, /^Leaver$/);
     await page.getByLabel('Name (optional)').fill('Tanaka');
-    await click(page, 'Leaving date');
-    await click(page, 'Sun 31 Jan 2027', 'radio');
-    await click(page, 'Add 4 deadlines');
+    await clickControl(page, 'Leaving date');
+    await clickControl(page, 'Sun 31 Jan 2027', 'radio');
+    await clickControl(page, 'Add 4 deadlines');
 
-    await click(page, 'Leaver · Tanaka');
+    await clickControl(page, 'Leaver · Tanaka');
     for (const filing of EXPECTED_FILINGS) {
-      await click(page, filing, 'checkbox');
+      await clickControl(page, filing, 'checkbox');
     }
     await page.getByText('Everything for this procedure is done.').waitFor();
-    await click(page, 'Back');
+    await clickControl(page, 'Back');
 
     const card = page.getByRole('button', { name: 'Leaver · Tanaka' });
     assert.match(await card.innerText(), /4\/4 done/);

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import type { Page } from 'playwright-core';
-import { click } from './preview';
+import { clickControl } from './preview';
 import { setUpBrowserTests } from './setUpBrowserTests';
 
 const testPage = setUpBrowserTests();
 
 async function fillAmounts(page: Page, purchases: string): Promise<void> {
-  await click(page, 'Simulator', 'tab');
+  await clickControl(page, 'Simulator', 'tab');
   await page.getByLabel('Taxable income').fill('10,000,000');
   await page.getByLabel('Taxable sales').fill('30,000,000');
   await page.getByLabel('Taxable purchases').fill(purchases);
@@ -18,7 +18,7 @@ testPage(
   async ({ page }) => {
     await fillAmounts(page, '1.5');
 
-    await click(page, 'Estimate my taxes');
+    await clickControl(page, 'Estimate my taxes');
 
     assert.equal(
       await page.locator(':focus').getAttribute('aria-label'),
@@ -35,7 +35,7 @@ testPage(
 
     await page.getByRole('button', { name: 'Estimate my taxes' }).dblclick();
     await page.getByRole('heading', { name: 'Your estimate' }).waitFor();
-    await click(page, 'Back');
+    await clickControl(page, 'Back');
 
     await page.getByRole('heading', { name: 'Earlier estimates' }).waitFor();
     assert.equal(

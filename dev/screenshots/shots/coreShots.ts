@@ -1,14 +1,17 @@
-import { click, type PreviewPage } from '../../../test/browser/preview';
+import { clickControl, type PreviewPage } from '../../../test/browser/preview';
 import type { Shot } from '../shot';
 import { openEvent, openSettings, openTab, scrollToText } from '../steps';
 
 async function openCompanyForm(app: PreviewPage) {
   await openSettings(app);
-  await click(app.page, app.t('company.editTitle'));
+  await clickControl(app.page, app.t('company.editTitle'));
 }
 
 function openSwitcher({ page, t }: PreviewPage) {
-  return click(page, t('common.companySwitcher.label', { name: '' }).trim());
+  return clickControl(
+    page,
+    t('common.companySwitcher.label', { name: '' }).trim(),
+  );
 }
 
 export const shots: Shot[] = [
@@ -16,34 +19,34 @@ export const shots: Shot[] = [
   {
     name: 'onboarding-errors',
     open: async ({ page, t }) => {
-      await click(page, t('company.payroll.options.nobody'), 'radio');
-      await click(page, t('company.create'));
+      await clickControl(page, t('company.payroll.options.nobody'), 'radio');
+      await clickControl(page, t('company.create'));
     },
   },
   {
     name: 'onboarding-more',
     open: async app => {
-      await click(
+      await clickControl(
         app.page,
         app.t('company.payroll.options.employees'),
         'radio',
       );
-      await click(app.page, app.t('company.more.label'));
+      await clickControl(app.page, app.t('company.more.label'));
       await scrollToText(app, app.t('company.more.label'));
     },
   },
   {
     name: 'onboarding-new-company',
     open: async ({ page, t }) => {
-      await click(page, t('company.newCompany.label'), 'switch');
-      await click(page, t('company.create'));
+      await clickControl(page, t('company.newCompany.label'), 'switch');
+      await clickControl(page, t('company.create'));
     },
   },
   {
     name: 'date-picker',
     open: async ({ page, t }) => {
-      await click(page, t('company.more.label'));
-      await click(page, t('company.incorporatedOn.label'));
+      await clickControl(page, t('company.more.label'));
+      await clickControl(page, t('company.incorporatedOn.label'));
     },
   },
   { name: 'home', scenario: 'sample' },
@@ -54,7 +57,7 @@ export const shots: Shot[] = [
     name: 'home-undo',
     scenario: 'sample',
     open: ({ page, t }) =>
-      click(page, t('rules.social_premium.title'), 'checkbox'),
+      clickControl(page, t('rules.social_premium.title'), 'checkbox'),
   },
   {
     name: 'home-save-failed',
@@ -63,7 +66,7 @@ export const shots: Shot[] = [
       await page.evaluate(() =>
         window.previewServices.storage.faults.setMode('fail'),
       );
-      await click(page, t('rules.social_premium.title'), 'checkbox');
+      await clickControl(page, t('rules.social_premium.title'), 'checkbox');
     },
   },
   {
@@ -71,25 +74,30 @@ export const shots: Shot[] = [
     scenario: 'five-companies',
     open: async app => {
       await openSwitcher(app);
-      await click(app.page, app.t('common.companySwitcher.all'), 'radio');
+      await clickControl(
+        app.page,
+        app.t('common.companySwitcher.all'),
+        'radio',
+      );
     },
   },
   { name: 'company-switcher', scenario: 'five-companies', open: openSwitcher },
   {
     name: 'consumption-check',
     scenario: 'new-year',
-    open: ({ page, t }) => click(page, t('home.consumptionCheck.cardTitle')),
+    open: ({ page, t }) =>
+      clickControl(page, t('home.consumptionCheck.cardTitle')),
   },
   {
     name: 'backfilled',
     scenario: 'just-installed',
-    open: ({ page, t }) => click(page, t('home.backfilled.cardHint')),
+    open: ({ page, t }) => clickControl(page, t('home.backfilled.cardHint')),
   },
   {
     name: 'year-picker',
     scenario: 'sample',
     open: ({ page, t }) =>
-      click(page, t('common.yearPicker.label', { name: '' }).trim()),
+      clickControl(page, t('common.yearPicker.label', { name: '' }).trim()),
   },
   {
     name: 'schedule',
@@ -106,7 +114,11 @@ export const shots: Shot[] = [
     scenario: 'just-installed',
     open: async app => {
       await openTab(app, 'Schedule');
-      await click(app.page, app.t('schedule.statuses.done') + ' 0', 'radio');
+      await clickControl(
+        app.page,
+        app.t('schedule.statuses.done') + ' 0',
+        'radio',
+      );
     },
   },
   {
@@ -119,7 +131,7 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await openTab(app, 'Calendar');
-      await click(app.page, app.t('common.datePicker.today'));
+      await clickControl(app.page, app.t('common.datePicker.today'));
     },
   },
   {
@@ -159,7 +171,7 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await openEvent(app, 'social_enrolment');
-      await click(app.page, app.t('detail.markDone'));
+      await clickControl(app.page, app.t('detail.markDone'));
     },
   },
   {
@@ -167,12 +179,12 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await openCompanyForm(app);
-      await click(
+      await clickControl(
         app.page,
         app.t('company.switches.withholdingSpecial.label'),
         'switch',
       );
-      await click(app.page, app.t('common.save'));
+      await clickControl(app.page, app.t('common.save'));
     },
   },
   {
@@ -180,8 +192,12 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await openCompanyForm(app);
-      await click(app.page, app.t('company.consumptionStatus.exempt'), 'radio');
-      await click(app.page, app.t('common.back'));
+      await clickControl(
+        app.page,
+        app.t('company.consumptionStatus.exempt'),
+        'radio',
+      );
+      await clickControl(app.page, app.t('common.back'));
     },
   },
   { name: 'settings', scenario: 'pro', open: openSettings },
@@ -197,6 +213,6 @@ export const shots: Shot[] = [
   {
     name: 'recovery-partial',
     scenario: 'damaged',
-    open: ({ page, t }) => click(page, t('recovery.partial.action')),
+    open: ({ page, t }) => clickControl(page, t('recovery.partial.action')),
   },
 ];

@@ -1,5 +1,5 @@
 import { serializeBackup } from '../../../src/domain/backup/backup';
-import { click, type PreviewPage } from '../../../test/browser/preview';
+import { clickControl, type PreviewPage } from '../../../test/browser/preview';
 import { buildAppData, createInstant, TODAY } from '../../../test/builders';
 import { buildSimulationRun } from '../../../test/buildSimulationRun';
 import type { FaultMode } from '../../../test/fakes/FaultInjector';
@@ -24,7 +24,7 @@ const BACKUP_TEXT = serializeBackup(
 
 async function openExportSheet(app: PreviewPage): Promise<void> {
   await openTab(app, 'Schedule');
-  await click(app.page, app.t('exports.open'));
+  await clickControl(app.page, app.t('exports.open'));
 }
 
 async function exportPdf(app: PreviewPage, mode: FaultMode): Promise<void> {
@@ -33,7 +33,7 @@ async function exportPdf(app: PreviewPage, mode: FaultMode): Promise<void> {
     faultMode => window.previewServices.pdfRenderer.faults.setMode(faultMode),
     mode,
   );
-  await click(app.page, app.t('exports.formats.pdf.action'));
+  await clickControl(app.page, app.t('exports.formats.pdf.action'));
 }
 
 async function openBackupRows(app: PreviewPage): Promise<void> {
@@ -45,7 +45,7 @@ async function pickFile(app: PreviewPage, text = BACKUP_TEXT): Promise<void> {
   await app.page.evaluate(content => {
     window.previewServices.filePicker.file = { content };
   }, text);
-  await click(app.page, app.t('backup.restore.title'));
+  await clickControl(app.page, app.t('backup.restore.title'));
 }
 
 export const shots: Shot[] = [
@@ -66,7 +66,7 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await openBackupRows(app);
-      await click(app.page, app.t('backup.save.title'));
+      await clickControl(app.page, app.t('backup.save.title'));
     },
   },
   {
@@ -105,7 +105,7 @@ export const shots: Shot[] = [
       await app.page.evaluate(() =>
         window.previewServices.storage.faults.setMode('fail', 'setMany'),
       );
-      await click(app.page, app.t('backup.restore.replace'));
+      await clickControl(app.page, app.t('backup.restore.replace'));
     },
   },
 ];

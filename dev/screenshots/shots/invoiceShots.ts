@@ -1,9 +1,9 @@
-import { click, type PreviewPage } from '../../../test/browser/preview';
+import { clickControl, type PreviewPage } from '../../../test/browser/preview';
 import type { Shot } from '../shot';
 import { openSettings, scrollToText } from '../steps';
 
 function openSheet({ page, t }: PreviewPage) {
-  return click(page, t('invoice.create'));
+  return clickControl(page, t('invoice.create'));
 }
 
 async function openInstalledSheet(app: PreviewPage) {
@@ -16,13 +16,13 @@ async function openInstalledSheet(app: PreviewPage) {
 async function typeNumber(app: PreviewPage, text: string) {
   const { page, t } = app;
   await openInstalledSheet(app);
-  await click(page, t('invoice.fields.registrationNumber'));
+  await clickControl(page, t('invoice.fields.registrationNumber'));
   await page.getByRole('textbox').fill(text);
 }
 
 async function openStore(app: PreviewPage) {
   const { page, t } = app;
-  await click(
+  await clickControl(
     page,
     t('invoice.openStore', { storeName: t('invoice.storeName.ios') }),
   );
@@ -61,7 +61,7 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await openInstalledSheet(app);
-      await click(app.page, app.t('invoice.passCompany'), 'switch');
+      await clickControl(app.page, app.t('invoice.passCompany'), 'switch');
     },
   },
   { name: 'invoice-exempt', scenario: 'first-year', open: openInstalledSheet },
@@ -70,7 +70,7 @@ export const shots: Shot[] = [
     scenario: 'long-name',
     open: async app => {
       await typeNumber(app, 'T7000012050002');
-      await click(app.page, app.t('common.save'));
+      await clickControl(app.page, app.t('common.save'));
     },
   },
   {
@@ -78,7 +78,7 @@ export const shots: Shot[] = [
     scenario: 'five-companies',
     open: async app => {
       await openInstalledSheet(app);
-      await click(app.page, app.t('invoice.changeCompany'));
+      await clickControl(app.page, app.t('invoice.changeCompany'));
     },
   },
   {
@@ -86,7 +86,7 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await typeNumber(app, 'T8000012050002');
-      await click(app.page, app.t('common.save'));
+      await clickControl(app.page, app.t('common.save'));
     },
   },
   {
@@ -94,7 +94,7 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await typeNumber(app, 'T7000');
-      await click(app.page, app.t('common.close'));
+      await clickControl(app.page, app.t('common.close'));
     },
   },
   { name: 'invoice-not-installed', scenario: 'sample', open: openSheet },
@@ -123,7 +123,7 @@ export const shots: Shot[] = [
     open: async app => {
       await openSheet(app);
       await openStore(app);
-      await click(app.page, 'Install and switch back');
+      await clickControl(app.page, 'Install and switch back');
     },
   },
   {
@@ -132,7 +132,7 @@ export const shots: Shot[] = [
     open: async app => {
       await failOpening(app);
       await openInstalledSheet(app);
-      await click(app.page, app.t('invoice.openApp'));
+      await clickControl(app.page, app.t('invoice.openApp'));
     },
   },
   {
@@ -140,7 +140,7 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await openInstalledSheet(app);
-      await click(app.page, app.t('invoice.openApp'));
+      await clickControl(app.page, app.t('invoice.openApp'));
     },
   },
   {
@@ -148,8 +148,8 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await openInstalledSheet(app);
-      await click(app.page, app.t('invoice.openApp'));
-      await click(app.page, 'Return: created');
+      await clickControl(app.page, app.t('invoice.openApp'));
+      await clickControl(app.page, 'Return: created');
     },
   },
   {

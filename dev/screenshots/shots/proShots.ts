@@ -1,17 +1,17 @@
 import { TRANSACTION_TIMEOUT_MS } from '../../../src/store/actions/billingActions';
-import { click, type PreviewPage } from '../../../test/browser/preview';
+import { clickControl, type PreviewPage } from '../../../test/browser/preview';
 import type { PurchaseOutcome } from '../../fakes/FakeBilling';
 import type { Shot } from '../shot';
 import { openSettings, scrollToText } from '../steps';
 
 async function openCompanies(app: PreviewPage) {
   await openSettings(app);
-  await click(app.page, app.t('common.companySwitcher.manage'));
+  await clickControl(app.page, app.t('common.companySwitcher.manage'));
 }
 
 async function openPaywall(app: PreviewPage) {
   await openSettings(app);
-  await click(app.page, app.t('pro.settings.upgrade'));
+  await clickControl(app.page, app.t('pro.settings.upgrade'));
 }
 
 async function openPaywallWithPriceFault(
@@ -30,7 +30,7 @@ async function startPurchase(app: PreviewPage, outcome: PurchaseOutcome) {
     window.previewServices.billing.purchaseOutcome = value;
   }, outcome);
   await openPaywall(app);
-  await click(app.page, '¥2,400');
+  await clickControl(app.page, '¥2,400');
 }
 
 async function openPurchaseRows(app: PreviewPage) {
@@ -44,7 +44,7 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await openCompanies(app);
-      await click(app.page, app.t('companies.add'));
+      await clickControl(app.page, app.t('companies.add'));
     },
   },
   {
@@ -78,7 +78,7 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await openPaywall(app);
-      await click(app.page, app.t('pro.restore'));
+      await clickControl(app.page, app.t('pro.restore'));
     },
   },
   ...(['terms', 'privacy'] as const).map((page): Shot => ({
@@ -86,7 +86,7 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await openSettings(app);
-      await click(app.page, app.t(`settings.${page}`));
+      await clickControl(app.page, app.t(`settings.${page}`));
     },
   })),
   { name: 'pro-settings-free', scenario: 'sample', open: openPurchaseRows },
@@ -109,7 +109,7 @@ export const shots: Shot[] = [
     scenario: 'long-name',
     open: async app => {
       await openCompanies(app);
-      await click(
+      await clickControl(
         app.page,
         app.t('companies.deleteLabel', { name: '' }).trim(),
       );

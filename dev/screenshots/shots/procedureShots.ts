@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../../src/domain/dates/isoDate';
 import type { ProcedureType } from '../../../src/domain/procedures/procedure';
 import { formatDate } from '../../../src/i18n/dateText';
-import { click, type PreviewPage } from '../../../test/browser/preview';
+import { clickControl, type PreviewPage } from '../../../test/browser/preview';
 import type { Shot } from '../shot';
 import { openTab, scrollToText } from '../steps';
 
@@ -13,7 +13,10 @@ function openProcedures(app: PreviewPage) {
 
 async function openGroup(app: PreviewPage, group: GroupKey) {
   await openProcedures(app);
-  await click(app.page, new RegExp(`^${app.t(`procedures.groups.${group}`)}$`));
+  await clickControl(
+    app.page,
+    new RegExp(`^${app.t(`procedures.groups.${group}`)}$`),
+  );
 }
 
 async function openForm(
@@ -23,13 +26,17 @@ async function openForm(
 ) {
   await (group ? openGroup(app, group) : openProcedures(app));
   const name = app.t(`procedures.types.${type}.name`);
-  await click(app.page, new RegExp(group ? `^${name}` : `^${name}$`));
+  await clickControl(app.page, new RegExp(group ? `^${name}` : `^${name}$`));
 }
 
 /** `date` must be in the month that the picker opens on. */
 async function pickDate(app: PreviewPage, label: string, date: IsoDate) {
-  await click(app.page, label);
-  await click(app.page, formatDate(app.t, date, 'mediumWithYear'), 'radio');
+  await clickControl(app.page, label);
+  await clickControl(
+    app.page,
+    formatDate(app.t, date, 'mediumWithYear'),
+    'radio',
+  );
 }
 
 async function fillForm(
@@ -45,12 +52,15 @@ async function fillForm(
 /** Records a hire that is already late, at a company without employees. */
 async function recordFirstHire(app: PreviewPage) {
   await fillForm(app, 'hire', '2027-01-04');
-  await click(app.page, app.t('procedures.form.submitCount', { count: 5 }));
+  await clickControl(
+    app.page,
+    app.t('procedures.form.submitCount', { count: 5 }),
+  );
 }
 
 async function openFirstHire(app: PreviewPage) {
   await recordFirstHire(app);
-  await click(app.page, '0/5');
+  await clickControl(app.page, '0/5');
 }
 
 export const shots: Shot[] = [
@@ -65,7 +75,7 @@ export const shots: Shot[] = [
     scenario: 'just-installed',
     open: async app => {
       await fillForm(app, 'hire', '2027-01-18');
-      await click(
+      await clickControl(
         app.page,
         app.t('procedures.form.isDirector.label'),
         'switch',
@@ -110,7 +120,10 @@ export const shots: Shot[] = [
     scenario: 'just-installed',
     open: async app => {
       await fillForm(app, 'hire', '2027-01-18');
-      await click(app.page, app.t('procedures.profileChange.showEvents'));
+      await clickControl(
+        app.page,
+        app.t('procedures.profileChange.showEvents'),
+      );
       await scrollToText(app, app.t('procedures.profileChange.label'));
     },
   },
@@ -119,7 +132,7 @@ export const shots: Shot[] = [
     scenario: 'just-installed',
     open: async app => {
       await fillForm(app, 'office_change', '2027-01-18');
-      await click(
+      await clickControl(
         app.page,
         app.t('procedures.questions.companyHasSocialInsurance.label'),
         'switch',
@@ -144,7 +157,10 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await fillForm(app, 'custom', '2027-01-29', 'other');
-      await click(app.page, app.t('procedures.form.submitCount', { count: 1 }));
+      await clickControl(
+        app.page,
+        app.t('procedures.form.submitCount', { count: 1 }),
+      );
     },
   },
   {
@@ -152,7 +168,7 @@ export const shots: Shot[] = [
     scenario: 'long-name',
     open: async app => {
       await openProcedures(app);
-      await click(app.page, '0/2');
+      await clickControl(app.page, '0/2');
     },
   },
   {
@@ -165,7 +181,7 @@ export const shots: Shot[] = [
     scenario: 'just-installed',
     open: async app => {
       await openFirstHire(app);
-      await click(app.page, app.t('procedures.detail.delete'));
+      await clickControl(app.page, app.t('procedures.detail.delete'));
     },
   },
 ];

@@ -1,5 +1,5 @@
 import type { PermissionState } from '../../../src/services/ReminderScheduler';
-import { click, type PreviewPage } from '../../../test/browser/preview';
+import { clickControl, type PreviewPage } from '../../../test/browser/preview';
 import type { Shot } from '../shot';
 import { openEvent, openSettings, scrollToText } from '../steps';
 
@@ -24,7 +24,7 @@ async function openReminderSection(app: PreviewPage) {
 
 async function pressCalendarSwitch(app: PreviewPage) {
   await openSettings(app);
-  await click(app.page, app.t('reminders.calendar.title'), 'switch');
+  await clickControl(app.page, app.t('reminders.calendar.title'), 'switch');
 }
 
 export const shots: Shot[] = [
@@ -56,7 +56,7 @@ export const shots: Shot[] = [
       await app.page.evaluate(() =>
         window.previewServices.reminders.faults.setMode('fail'),
       );
-      await click(app.page, app.t('reminders.dayBefore'), 'checkbox');
+      await clickControl(app.page, app.t('reminders.dayBefore'), 'checkbox');
       await waitForText(app, app.t('reminders.changeFailed'));
     },
   },
@@ -65,7 +65,7 @@ export const shots: Shot[] = [
     scenario: 'pro',
     open: async app => {
       await openSettings(app);
-      await click(app.page, app.t('reminders.hour.title'));
+      await clickControl(app.page, app.t('reminders.hour.title'));
     },
   },
   { name: 'reminder-detail', scenario: 'pro', open: openReminderSection },
@@ -144,7 +144,7 @@ export const shots: Shot[] = [
     scenario: 'long-name',
     open: async app => {
       await openSettings(app);
-      await click(app.page, app.t('widget.guide.title'));
+      await clickControl(app.page, app.t('widget.guide.title'));
     },
   },
 ];

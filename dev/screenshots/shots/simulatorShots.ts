@@ -1,5 +1,5 @@
 import { AMOUNT_FIELDS } from '../../../src/domain/simulator/simulationDraft';
-import { click, type PreviewPage } from '../../../test/browser/preview';
+import { clickControl, type PreviewPage } from '../../../test/browser/preview';
 import type { Shot } from '../shot';
 import { openTab, scrollToText } from '../steps';
 
@@ -18,7 +18,7 @@ async function fillForm(app: PreviewPage, amounts = SAMPLE_AMOUNTS) {
 }
 
 function submitForm({ page, t }: PreviewPage) {
-  return click(page, t('simulator.form.submit'));
+  return clickControl(page, t('simulator.form.submit'));
 }
 
 async function waitForResult({ page, t }: PreviewPage) {
@@ -35,19 +35,19 @@ async function runEstimate(app: PreviewPage, amounts?: string[]) {
 async function runFreeEstimate(app: PreviewPage, amounts?: string[]) {
   await fillForm(app, amounts);
   await submitForm(app);
-  await click(app.page, app.t('simulator.allowance.confirm'));
+  await clickControl(app.page, app.t('simulator.allowance.confirm'));
   await waitForResult(app);
 }
 
 async function runFourEstimates(app: PreviewPage) {
   for (const income of ['0', '4500000', '6234567', '12000000']) {
     await runEstimate(app, [income, ...SAMPLE_AMOUNTS.slice(1)]);
-    await click(app.page, app.t('common.back'));
+    await clickControl(app.page, app.t('common.back'));
   }
 }
 
 function openYearPicker({ page, t }: PreviewPage) {
-  return click(page, t('common.yearPicker.label', { name: '' }).trim());
+  return clickControl(page, t('common.yearPicker.label', { name: '' }).trim());
 }
 
 export const shots: Shot[] = [
@@ -95,7 +95,7 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await runFreeEstimate(app);
-      await click(app.page, app.t('common.back'));
+      await clickControl(app.page, app.t('common.back'));
     },
   },
   {
@@ -111,7 +111,7 @@ export const shots: Shot[] = [
     scenario: 'pro',
     open: async app => {
       await runFourEstimates(app);
-      await click(app.page, app.t('simulator.history.title'));
+      await clickControl(app.page, app.t('simulator.history.title'));
     },
   },
   {
@@ -119,7 +119,7 @@ export const shots: Shot[] = [
     scenario: 'pro',
     open: async app => {
       await openTab(app, 'Simulator');
-      await click(app.page, app.t('simulator.history.title'));
+      await clickControl(app.page, app.t('simulator.history.title'));
     },
   },
   { name: 'simulator-result', scenario: 'pro', open: app => runEstimate(app) },
@@ -128,8 +128,8 @@ export const shots: Shot[] = [
     scenario: 'pro',
     open: async app => {
       await runEstimate(app);
-      await click(app.page, app.t('simulator.taxes.corporate'));
-      await click(app.page, app.t('simulator.taxes.inhabitant'));
+      await clickControl(app.page, app.t('simulator.taxes.corporate'));
+      await clickControl(app.page, app.t('simulator.taxes.inhabitant'));
     },
   },
   {
@@ -143,7 +143,11 @@ export const shots: Shot[] = [
     scenario: 'long-name',
     open: async app => {
       await fillForm(app, ['1000000000000', '1000000000000', '123456789']);
-      await click(app.page, app.t('simulator.capital.over_100m'), 'radio');
+      await clickControl(
+        app.page,
+        app.t('simulator.capital.over_100m'),
+        'radio',
+      );
       await submitForm(app);
       await waitForResult(app);
     },
@@ -166,7 +170,7 @@ export const shots: Shot[] = [
     scenario: 'sample',
     open: async app => {
       await runFreeEstimate(app);
-      await click(app.page, app.t('simulator.result.delete'));
+      await clickControl(app.page, app.t('simulator.result.delete'));
     },
   },
 ];

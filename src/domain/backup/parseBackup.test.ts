@@ -22,13 +22,13 @@ const BONUS = {
 const companyData = buildCompanyData({ procedures: [BONUS] });
 const { company, events, fiscalYears } = companyData;
 
-function serialize(records: Partial<BackupRecords> = {}): string {
+function buildBackupJson(records: Partial<BackupRecords> = {}): string {
   const data = buildAppData({ companies: [companyData], ...records });
   return serializeBackup(data, createInstant(TODAY));
 }
 
 function serializeCompany(fields: Partial<CompanyData>): string {
-  return serialize({ companies: [{ ...companyData, ...fields }] });
+  return buildBackupJson({ companies: [{ ...companyData, ...fields }] });
 }
 
 function serializeFirstEvent(fields: Partial<TaxEvent>): string {
@@ -37,7 +37,7 @@ function serializeFirstEvent(fields: Partial<TaxEvent>): string {
   });
 }
 
-const TEXT = serialize();
+const TEXT = buildBackupJson();
 
 describe('the same data is read from', () => {
   const indented = JSON.stringify(JSON.parse(TEXT), null, 2);
@@ -63,9 +63,9 @@ test('device data that was added to a file is dropped', () => {
 test('a run of a deleted company is accepted', () => {
   const simulationRuns = [buildSimulationRun({ companyId: 'deleted' })];
 
-  expect(parseBackup(serialize({ simulationRuns })).simulationRuns).toEqual(
-    simulationRuns,
-  );
+  expect(
+    parseBackup(buildBackupJson({ simulationRuns })).simulationRuns,
+  ).toEqual(simulationRuns);
 });
 
 test.each([
@@ -89,12 +89,15 @@ const sixCompanies = ['a', 'b', 'c', 'd', 'e', 'f'].map(id =>
 const run = buildSimulationRun();
 
 test.each([
-  ['no company', serialize({ companies: [] })],
-  ['six companies', serialize({ companies: sixCompanies })],
-  ['a repeated company', serialize({ companies: [companyData, companyData] })],
+  ['no company', buildBackupJson({ companies: [] })],
+  ['six companies', buildBackupJson({ companies: sixCompanies })],
+  [
+    'a repeated company',
+    buildBackupJson({ companies: [companyData, companyData] }),
+  ],
   [
     'a procedure in two companies',
-    serialize({
+    buildBackupJson({
       companies: [
         companyData,
         buildCompanyData({ id: 'b', procedures: [BONUS] }),
@@ -103,7 +106,7 @@ test.each([
   ],
   [
     'a colon in an id',
-    serialize({ companies: [buildCompanyData({ id: 'a:b' })] }),
+    buildBackupJson({ companies: [buildCompanyData({ id: 'a:b' })] }),
   ],
   ['no fiscal year', serializeCompany({ fiscalYears: [], events: [] })],
   [
@@ -145,9 +148,11 @@ test.each([
   ['a repeated offset', serializeFirstEvent({ reminderOffsets: [7, 7] })],
   [
     'a repeated default offset',
-    serialize({ settings: { ...DEFAULT_SETTINGS, reminderOffsets: [7, 7] } }),
+    buildBackupJson({
+      settings: { ...DEFAULT_SETTINGS, reminderOffsets: [7, 7] },
+    }),
   ],
-  ['a repeated run', serialize({ simulationRuns: [run, run] })],
+  ['a repeated run', buildBackupJson({ simulationRuns: [run, run] })],
 ])('a file with %s is refused', (_, text) => {
   expect(() => parseBackup(text)).toThrow('problem=invalidRecords');
 });

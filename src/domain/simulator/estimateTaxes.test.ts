@@ -4,12 +4,12 @@ import type { EstimateInput, TaxKey } from './taxEstimate';
 
 type Fields = Partial<EstimateInput>;
 
-function estimate(fields: Fields) {
+function buildEstimate(fields: Fields) {
   return estimateTaxes(buildEstimateInput(fields));
 }
 
 function findLine(tax: TaxKey, fields: Fields) {
-  return estimate(fields).lines.find(line => line.tax === tax);
+  return buildEstimate(fields).lines.find(line => line.tax === tax);
 }
 
 function getAmount(tax: TaxKey, fields: Fields): number | undefined {
@@ -28,7 +28,9 @@ describe('worked examples', () => {
   ])(
     'income $taxableIncome gives $expectedTotal in all',
     ({ taxableIncome, expectedTotal }) => {
-      const { corporateTaxTotal, localTaxTotal } = estimate({ taxableIncome });
+      const { corporateTaxTotal, localTaxTotal } = buildEstimate({
+        taxableIncome,
+      });
 
       expect(corporateTaxTotal + localTaxTotal).toBe(expectedTotal);
     },
@@ -64,7 +66,7 @@ describe('worked examples', () => {
 
   test('a year from April 2026 with amounts without tax gives three totals', () => {
     expect(
-      estimate({
+      buildEstimate({
         fiscalYearStart: '2026-04-01',
         taxableIncome: 10_000_000,
         sales: 30_000_000,
@@ -79,7 +81,7 @@ describe('worked examples', () => {
 
   test('the largest amounts are exact', () => {
     expect(
-      estimate({
+      buildEstimate({
         fiscalYearStart: '2026-04-01',
         taxableIncome: 1e12,
         sales: 1e12,
@@ -133,7 +135,7 @@ describe('corporate tax', () => {
     [{ fiscalYearStart: '2027-04-01' }, true],
     [{ fiscalYearStart: '2027-04-01', capitalBracket: 'over_100m' }, false],
   ])('%j gives isSpecialRateExpired=%s', (fields, expected) => {
-    expect(estimate(fields).isSpecialRateExpired).toBe(expected);
+    expect(buildEstimate(fields).isSpecialRateExpired).toBe(expected);
   });
 
   test('is floored to ¥1,000 as the base of other taxes', () => {
@@ -167,7 +169,7 @@ describe('local taxes', () => {
     [{ isCapitalOver10m: true }, 180_000],
     [{ capitalBracket: 'over_100m', isCapitalOver10m: false }, 290_000],
   ])('the per-capita levy for %j is %d', (fields, expected) => {
-    expect(estimate(fields).localTaxTotal).toBe(expected);
+    expect(buildEstimate(fields).localTaxTotal).toBe(expected);
   });
 
   test('the prefecture and the municipality are floored separately', () => {
@@ -212,7 +214,7 @@ describe('capital over ¥100M', () => {
   });
 
   test('makes the estimate a lower bound', () => {
-    expect(estimate(fields).isLowerBound).toBe(true);
+    expect(buildEstimate(fields).isLowerBound).toBe(true);
   });
 });
 
@@ -224,14 +226,20 @@ describe('consumption tax', () => {
     ['a refund is floored to ¥1', 1_000_000, 1_012_345, -(962 + 271)],
     ['a refund below ¥1 is zero', 1_000_000, 1_000_001, 0],
   ])('%s', (_title, sales, purchases, expected) => {
-    expect(estimate({ sales, purchases }).consumptionTaxTotal).toBe(expected);
+    expect(buildEstimate({ sales, purchases }).consumptionTaxTotal).toBe(
+      expected,
+    );
   });
 
   test.each([
     [10_000_000, 0],
     [0, 10_000_000],
   ])('an exempt company has none on %d and %d', (sales, purchases) => {
-    const result = estimate({ sales, purchases, consumptionStatus: 'exempt' });
+    const result = buildEstimate({
+      sales,
+      purchases,
+      consumptionStatus: 'exempt',
+    });
 
     expect(result.consumptionTaxTotal).toBe(0);
   });
@@ -277,7 +285,7 @@ describe('a short year', () => {
     [{ monthCount: 5 }, 8_300 + 20_800],
     [{ monthCount: 5, wholeMonthCount: 4 }, 6_600 + 16_600],
   ])('prorates the per-capita levy for %j to %d', (fields, expected) => {
-    expect(estimate(fields).localTaxTotal).toBe(expected);
+    expect(buildEstimate(fields).localTaxTotal).toBe(expected);
   });
 });
 
@@ -288,5 +296,5 @@ test.each<[Fields, string]>([
   [{ monthCount: 13 }, 'monthCount'],
   [{ fiscalYearStart: '2022-03-31' }, 'fiscalYearStart'],
 ])('%j is refused with an error that names %s', (fields, expectedName) => {
-  expect(() => estimate(fields)).toThrow(expectedName);
+  expect(() => buildEstimate(fields)).toThrow(expectedName);
 });

@@ -6,7 +6,7 @@ import {
   type AppDataOptions,
 } from '../../builders';
 import type { FakeServices } from '../../fakes/createFakeServices';
-import { press, renderHome, type AppOptions } from '../../renderApp';
+import { pressControl, renderHome, type AppOptions } from '../../renderApp';
 
 /** A backup of 10 January 2027. By default it holds "Restored KK". */
 export function buildBackupText(options: AppDataOptions = {}): string {
@@ -22,7 +22,7 @@ export async function launchIntoSettings(
   options?: AppOptions,
 ): Promise<FakeServices> {
   const services = await renderHome(options);
-  await press('Settings');
+  await pressControl('Settings');
   return services;
 }
 
@@ -33,7 +33,7 @@ export function pickBackup(
   sizeBytes?: number,
 ): Promise<void> {
   services.filePicker.file = { content, sizeBytes };
-  return press(/^Restore from a backup/);
+  return pressControl(/^Restore from a backup/);
 }
 
 /** Picks a file and confirms it. */
@@ -42,5 +42,5 @@ export async function restoreBackupText(
   content?: string,
 ): Promise<void> {
   await pickBackup(services, content);
-  await press(/^(Replace and restore|Restore)$/);
+  await pressControl(/^(Replace and restore|Restore)$/);
 }

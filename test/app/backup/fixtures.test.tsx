@@ -4,7 +4,7 @@ import storageV1 from '../../fixtures/storage-v1.json';
 import {
   createTestServices,
   launchApp,
-  press,
+  pressControl,
   readSavedData,
 } from '../../renderApp';
 import { restoreBackupText } from './backupFlows';
@@ -41,7 +41,7 @@ describe.each([
   test('shows the memo and the completed steps', async () => {
     await openFixture();
 
-    await press(/^Final returns, Corporate, Corporate tax/);
+    await pressControl(/^Final returns, Corporate, Corporate tax/);
 
     expect(screen.getByDisplayValue('納付済, "控え"\n2行目')).toBeOnTheScreen();
     expect(
@@ -52,7 +52,7 @@ describe.each([
   test('lists the procedure whose date is outside every fiscal year', async () => {
     await openFixture();
 
-    await press('Procedures', 'tab');
+    await pressControl('Procedures', 'tab');
 
     expect(
       screen.getByRole('button', { name: /事務所の契約更新/ }),
@@ -62,7 +62,7 @@ describe.each([
   test('lists the simulator run', async () => {
     await openFixture();
 
-    await press('Simulator', 'tab');
+    await pressControl('Simulator', 'tab');
 
     expect(screen.getByText('¥3,895,700')).toBeOnTheScreen();
   });

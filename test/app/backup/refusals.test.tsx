@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { Procedure } from '../../../src/domain/procedures/procedure';
 import { FILE_TIMEOUT_MS } from '../../../src/store/actions/shareTemporaryFile';
 import { buildCompanyData, TODAY } from '../../builders';
-import { advanceClock, press, runAndFlush } from '../../renderApp';
+import { advanceClock, pressControl, runAndFlush } from '../../renderApp';
 import {
   buildBackupText,
   launchIntoSettings,
@@ -99,7 +99,7 @@ test('a read that hangs shows progress and times out', async () => {
 test('a read that finishes after Cancel does not reopen the sheet', async () => {
   const { filePicker } = await startHungRead();
 
-  await press('Cancel');
+  await pressControl('Cancel');
   await runAndFlush(() => filePicker.faults.completeHungCalls());
 
   expect(screen.queryByText('Restored KK')).toBeNull();
@@ -108,7 +108,7 @@ test('a read that finishes after Cancel does not reopen the sheet', async () => 
 test('cancelling the picker opens no sheet', async () => {
   await launchIntoSettings();
 
-  await press(/^Restore from a backup/);
+  await pressControl(/^Restore from a backup/);
 
   expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
 });
@@ -118,7 +118,7 @@ test('another file can be chosen after a refusal', async () => {
   await pickBackup(services, '');
 
   services.filePicker.file = { content: TEXT };
-  await press('Choose another file');
+  await pressControl('Choose another file');
 
   expect(screen.getByText('Restored KK')).toBeOnTheScreen();
 });

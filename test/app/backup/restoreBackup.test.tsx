@@ -6,7 +6,7 @@ import {
   advanceClock,
   createTestServices,
   launchApp,
-  press,
+  pressControl,
   readCompanyNames,
   readSavedData,
   renderApp,
@@ -46,7 +46,7 @@ test('Cancel changes nothing', async () => {
   const services = await launchIntoSettings();
   await pickBackup(services);
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(await readCompanyNames(services)).toEqual(['Sample KK']);
 });
@@ -70,7 +70,7 @@ test('a failed write keeps the old records and can be retried', async () => {
   expect(await readCompanyNames(services)).toEqual(['Sample KK']);
 
   services.storage.faults.setMode('succeed');
-  await press('Replace and restore');
+  await pressControl('Replace and restore');
 
   expect(await readCompanyNames(services)).toEqual(['Restored KK']);
 });
@@ -80,7 +80,7 @@ test('the sheet stays open while the write is pending', async () => {
   services.storage.faults.setMode('hang', 'setMany');
   await restoreBackupText(services);
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(
     screen.getByRole('button', { name: 'Replace and restore' }),
@@ -162,7 +162,7 @@ test('calendar sync stays off on a phone where it was never turned on', async ()
   );
   expect(screen.getByText(/^Turn calendar sync on again/)).toBeOnTheScreen();
 
-  await press('Replace and restore');
+  await pressControl('Replace and restore');
 
   expect((await readSavedData(services)).settings.calendarSync).toBe(false);
 });
@@ -178,7 +178,7 @@ describe('on a phone with reminders and calendar sync', () => {
     services.calendar.permissionState = 'granted';
     await launchApp(services);
     await advanceClock(services, RECONCILE_DELAY_MS);
-    await press('Settings');
+    await pressControl('Settings');
     await restoreBackupText(services);
     await advanceClock(services, RECONCILE_DELAY_MS);
     return services;

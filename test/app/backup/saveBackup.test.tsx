@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { FILE_TIMEOUT_MS } from '../../../src/store/actions/shareTemporaryFile';
-import { advanceClock, press, restartApp } from '../../renderApp';
+import { advanceClock, pressControl, restartApp } from '../../renderApp';
 import { getSharedContent } from '../exports/exportFlows';
 import { launchIntoSettings } from './backupFlows';
 
@@ -10,7 +10,7 @@ const NO_BACKUP_TEXT = /^None yet/;
 test('a free user shares a dated JSON file', async () => {
   const { fileSharing } = await launchIntoSettings();
 
-  await press(SAVE_LABEL);
+  await pressControl(SAVE_LABEL);
 
   expect(fileSharing.sharedFiles).toMatchObject([
     {
@@ -26,7 +26,7 @@ test('the file carries no entitlement, calendar id or notification id', async ()
     device: { appCalendarId: 'calendar-1' },
   });
 
-  await press(SAVE_LABEL);
+  await pressControl(SAVE_LABEL);
 
   const content = getSharedContent(services);
   expect(content).toContain('Sample KK');
@@ -35,10 +35,10 @@ test('the file carries no entitlement, calendar id or notification id', async ()
 
 test('the date of the last backup survives a restart', async () => {
   const services = await launchIntoSettings();
-  await press(SAVE_LABEL);
+  await pressControl(SAVE_LABEL);
 
   await restartApp(services);
-  await press('Settings');
+  await pressControl('Settings');
 
   expect(screen.getByText('Last backup: 11 January 2027')).toBeOnTheScreen();
 });
@@ -47,7 +47,7 @@ test('a cancelled share records no date and shows no message', async () => {
   const { fileSharing } = await launchIntoSettings();
   fileSharing.result = 'cancelled';
 
-  await press(SAVE_LABEL);
+  await pressControl(SAVE_LABEL);
 
   expect(screen.getByText(NO_BACKUP_TEXT)).toBeOnTheScreen();
   expect(screen.queryByText(/Backup exported|couldn't be saved/)).toBeNull();
@@ -56,7 +56,7 @@ test('a cancelled share records no date and shows no message', async () => {
 test('a write that hangs shows progress, then an error, and records no date', async () => {
   const services = await launchIntoSettings();
   services.fileSharing.faults.setMode('hang', 'writeTemporaryFile');
-  await press(SAVE_LABEL);
+  await pressControl(SAVE_LABEL);
   expect(screen.getByText('Creating the file…')).toBeOnTheScreen();
 
   await advanceClock(services, FILE_TIMEOUT_MS);
@@ -69,7 +69,7 @@ test('a backup succeeds although the storage rejects writes', async () => {
   const { storage } = await launchIntoSettings();
   storage.faults.setMode('fail', 'setMany');
 
-  await press(SAVE_LABEL);
+  await pressControl(SAVE_LABEL);
 
   expect(screen.getByText(/^Backup exported/)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompanyData } from '../../builders';
 import type { FakeServices } from '../../fakes/createFakeServices';
-import { press, readSavedData } from '../../renderApp';
+import { pressControl, readSavedData } from '../../renderApp';
 
 export const BUY_LABEL = 'Start for ¥2,400 / year';
 
@@ -17,20 +17,20 @@ export function buildCompanies(companyCount: number) {
 
 /** From Home. */
 export async function openCompanyList(): Promise<void> {
-  await press('Settings');
-  await press(/^Manage companies/);
+  await pressControl('Settings');
+  await pressControl(/^Manage companies/);
 }
 
 /** From Home, as a free user. */
 export async function openPaywall(): Promise<void> {
-  await press('Settings');
-  await press(/^Upgrade to Pro/);
+  await pressControl('Settings');
+  await pressControl(/^Upgrade to Pro/);
 }
 
 /** From Home. */
 export async function selectCompany(name: string): Promise<void> {
-  await press(/^Switch company/);
-  await press(new RegExp(`^${name}`), 'radio');
+  await pressControl(/^Switch company/);
+  await pressControl(new RegExp(`^${name}`), 'radio');
 }
 
 export function queryPaywall() {

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { en } from '../../../src/i18n/en';
 import { setSubscribed } from '../../reconcilerSetup';
-import { press, renderApp, restartApp } from '../../renderApp';
+import { pressControl, renderApp, restartApp } from '../../renderApp';
 import { buildCompanies, BUY_LABEL } from './billingFlows';
 
 const { steps } = en.rules.corporate_final;
 const [firstStep = '', secondStep = ''] = steps;
 
 function openFinalReturn() {
-  return press(/^Final returns, Corporate, Corporate tax/);
+  return pressControl(/^Final returns, Corporate, Corporate tax/);
 }
 
 async function renderChecklist(isPro: boolean) {
@@ -26,10 +26,10 @@ test('a free user sees only the first step', async () => {
 
 test('a purchase from the locked preview shows every step', async () => {
   await renderChecklist(false);
-  await press(`See ${steps.length - 1} more steps`);
+  await pressControl(`See ${steps.length - 1} more steps`);
   expect(screen.getByText('Know every step, miss none')).toBeOnTheScreen();
 
-  await press(BUY_LABEL);
+  await pressControl(BUY_LABEL);
 
   for (const name of steps) {
     expect(screen.getByRole('checkbox', { name })).toBeOnTheScreen();
@@ -38,7 +38,7 @@ test('a purchase from the locked preview shows every step', async () => {
 
 test('a completed step survives a restart', async () => {
   const services = await renderChecklist(true);
-  await press(secondStep, 'checkbox');
+  await pressControl(secondStep, 'checkbox');
 
   await restartApp(services);
   await openFinalReturn();
@@ -48,16 +48,16 @@ test('a completed step survives a restart', async () => {
 
 test('a completed step can be reopened', async () => {
   await renderChecklist(true);
-  await press(secondStep, 'checkbox');
+  await pressControl(secondStep, 'checkbox');
 
-  await press(secondStep, 'checkbox');
+  await pressControl(secondStep, 'checkbox');
 
   expect(screen.getByRole('checkbox', { name: secondStep })).not.toBeChecked();
 });
 
 test('a completed step survives an expiry and a renewal', async () => {
   const services = await renderChecklist(true);
-  await press(secondStep, 'checkbox');
+  await pressControl(secondStep, 'checkbox');
 
   await setSubscribed(services, false);
   await setSubscribed(services, true);

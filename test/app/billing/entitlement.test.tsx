@@ -4,7 +4,7 @@ import { renderProApp, setSubscribed } from '../../reconcilerSetup';
 import {
   createTestServices,
   launchApp,
-  press,
+  pressControl,
   readSavedData,
   renderApp,
   restartApp,
@@ -35,7 +35,7 @@ async function renderExpiredApp() {
 
 async function markFirstEventDone() {
   const [checkbox] = screen.getAllByRole('checkbox');
-  await press(checkbox?.props.accessibilityLabel, 'checkbox');
+  await pressControl(checkbox?.props.accessibilityLabel, 'checkbox');
 }
 
 test('the expiry notice says that the other companies are read-only', async () => {
@@ -102,7 +102,7 @@ describe('an expiry', () => {
   test('is not announced again after dismissal', async () => {
     const services = await renderExpiredApp();
 
-    await press('Dismiss');
+    await pressControl('Dismiss');
     await restartApp(services);
 
     expect(screen.queryByText(EXPIRY_TITLE)).toBeNull();
@@ -147,8 +147,8 @@ describe('a renewal', () => {
   test('from the notice clears the notice', async () => {
     await renderExpiredApp();
 
-    await press('Renew Pro');
-    await press(BUY_LABEL);
+    await pressControl('Renew Pro');
+    await pressControl(BUY_LABEL);
 
     expect(screen.getByText('Upcoming')).toBeOnTheScreen();
     expect(screen.queryByText(EXPIRY_TITLE)).toBeNull();

@@ -6,7 +6,12 @@ import {
   TRANSACTION_TIMEOUT_MS,
 } from '../../../src/store/actions/billingActions';
 import type { FakeServices } from '../../fakes/createFakeServices';
-import { advanceClock, press, renderApp, runAndFlush } from '../../renderApp';
+import {
+  advanceClock,
+  pressControl,
+  renderApp,
+  runAndFlush,
+} from '../../renderApp';
 import {
   buildCompanies,
   BUY_LABEL,
@@ -28,7 +33,7 @@ async function renderPaywall(
 async function startPurchase(outcome: PurchaseOutcome): Promise<FakeServices> {
   const services = await renderPaywall();
   services.billing.purchaseOutcome = outcome;
-  await press(BUY_LABEL);
+  await pressControl(BUY_LABEL);
   return services;
 }
 
@@ -58,7 +63,7 @@ describe('the price', () => {
       services.billing.faults.setMode('hang', 'getProduct'),
     );
 
-    await press('Getting the price');
+    await pressControl('Getting the price');
 
     expect(billing.purchaseRequestCount).toBe(0);
   });
@@ -79,7 +84,7 @@ describe('the price', () => {
     );
     billing.faults.setMode('succeed');
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByRole('button', { name: BUY_LABEL })).toBeOnTheScreen();
   });
@@ -110,7 +115,7 @@ describe('a successful purchase', () => {
       reminders.faults.setMode('hang', 'requestPermission'),
     );
 
-    await press(BUY_LABEL);
+    await pressControl(BUY_LABEL);
 
     expect(queryPaywall()).toBeNull();
   });
@@ -120,7 +125,7 @@ describe('a successful purchase', () => {
       storage.faults.setMode('fail', 'setMany'),
     );
 
-    await press(BUY_LABEL);
+    await pressControl(BUY_LABEL);
 
     expect(screen.getByText(/purchase couldn't be saved/)).toBeOnTheScreen();
     expect(billing.transactions).toEqual([{ isFinished: false }]);
@@ -131,7 +136,7 @@ describe('an unfinished purchase', () => {
   test('ignores a second press', async () => {
     const { billing } = await startPurchase('hang');
 
-    await press('Waiting for the store');
+    await pressControl('Waiting for the store');
 
     expect(billing.purchaseRequestCount).toBe(1);
   });
@@ -173,17 +178,17 @@ describe('an unfinished purchase', () => {
 
   test('that completes under the terms page continues once that page closes', async () => {
     const { billing } = await startPurchase('pending');
-    await press('Terms');
+    await pressControl('Terms');
     await runAndFlush(() => billing.completePurchase());
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Pro is active')).toBeOnTheScreen();
   });
 
   test('that completes after the Paywall was closed asks for notification permission', async () => {
     const { billing, reminders } = await startPurchase('pending');
-    await press('Close');
+    await pressControl('Close');
 
     await runAndFlush(() => billing.completePurchase());
 
@@ -194,9 +199,9 @@ describe('an unfinished purchase', () => {
     const { billing } = await renderApp({ companies: buildCompanies(1) });
     billing.purchaseOutcome = 'pending';
     await openCompanyList();
-    await press('Add a company');
-    await press(BUY_LABEL);
-    await press('Close');
+    await pressControl('Add a company');
+    await pressControl(BUY_LABEL);
+    await pressControl('Close');
 
     await runAndFlush(() => billing.completePurchase());
 
@@ -210,7 +215,7 @@ describe('restore', () => {
       billing.isSubscribed = true;
     });
 
-    await press('Restore purchase');
+    await pressControl('Restore purchase');
 
     expect(screen.getByText('Pro is active')).toBeOnTheScreen();
   });
@@ -218,7 +223,7 @@ describe('restore', () => {
   test('says when there is nothing to restore', async () => {
     await renderPaywall();
 
-    await press('Restore purchase');
+    await pressControl('Restore purchase');
 
     expect(screen.getByText('No purchase to restore')).toBeOnTheScreen();
   });
@@ -230,7 +235,7 @@ describe('restore', () => {
         billing.faults.setMode(mode, 'restorePurchases'),
       );
 
-      await press('Restore purchase');
+      await pressControl('Restore purchase');
       await advanceClock(services, TRANSACTION_TIMEOUT_MS);
 
       expect(
@@ -246,7 +251,7 @@ test.each([
 ])('$link opens inside the app', async ({ link, expectedHeading }) => {
   await renderPaywall();
 
-  await press(link);
+  await pressControl(link);
 
   expect(
     screen.getByRole('heading', { name: expectedHeading }),

@@ -13,7 +13,7 @@ import type { RootParamList } from '../../../src/navigation/routes';
 import { PaywallScreen } from '../../../src/screens/paywall/PaywallScreen';
 import { createAppStore } from '../../../src/store/appStore';
 import { buildAppData } from '../../builders';
-import { createTestServices, press, runAndFlush } from '../../renderApp';
+import { createTestServices, pressControl, runAndFlush } from '../../renderApp';
 import { BUY_LABEL } from './billingFlows';
 
 const Stack = createNativeStackNavigator<RootParamList>();
@@ -60,7 +60,7 @@ test.each(PRO_FEATURES)('feature=%s has its own headline', async feature => {
 test('a purchase completes the Paywall exactly once', async () => {
   const { completePaywall } = await renderPaywallScreen('export');
 
-  await press(BUY_LABEL);
+  await pressControl(BUY_LABEL);
 
   expect(completePaywall).toHaveBeenCalledTimes(1);
 });
@@ -75,7 +75,7 @@ test('a subscriber is told so and offered no purchase', async () => {
 test('a subscriber can continue into the feature', async () => {
   const { completePaywall } = await renderPaywallScreen('export', true);
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(completePaywall).toHaveBeenCalledTimes(1);
 });

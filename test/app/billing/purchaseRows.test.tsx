@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createTestServices, launchApp, press } from '../../renderApp';
+import { createTestServices, launchApp, pressControl } from '../../renderApp';
 import type { Services } from '../../../src/services/Services';
 import { buildCompanies, readIsPro } from './billingFlows';
 
@@ -12,7 +12,7 @@ async function renderSettings(
     companies: buildCompanies(1),
   });
   await launchApp({ ...services, platform });
-  await press('Settings');
+  await pressControl('Settings');
   return services;
 }
 
@@ -20,7 +20,7 @@ test('restore grants an existing subscription', async () => {
   const services = await renderSettings(false);
   services.billing.isSubscribed = true;
 
-  await press('Restore purchase');
+  await pressControl('Restore purchase');
 
   expect(screen.getByText('Your purchase is restored')).toBeOnTheScreen();
   expect(screen.getByText('Pro is active')).toBeOnTheScreen();
@@ -29,7 +29,7 @@ test('restore grants an existing subscription', async () => {
 test('restore says when there is nothing to restore', async () => {
   await renderSettings(false);
 
-  await press('Restore purchase');
+  await pressControl('Restore purchase');
 
   expect(screen.getByText(/^No purchase to restore/)).toBeOnTheScreen();
 });
@@ -38,7 +38,7 @@ test('a failed restore is reported and keeps Pro', async () => {
   const services = await renderSettings(true);
   services.billing.faults.setMode('fail');
 
-  await press('Restore purchase');
+  await pressControl('Restore purchase');
 
   expect(screen.getByText(/^The store couldn't be reached/)).toBeOnTheScreen();
   expect(await readIsPro(services)).toBe(true);
@@ -59,7 +59,7 @@ test.each([
   async ({ platform, expectedUrl }) => {
     const { linkOpener } = await renderSettings(true, platform);
 
-    await press(/^Manage subscription/);
+    await pressControl(/^Manage subscription/);
 
     expect(linkOpener.openedUrls).toEqual([expectedUrl]);
   },
@@ -69,7 +69,7 @@ test('a subscription page that fails to open is reported', async () => {
   const { linkOpener } = await renderSettings(true);
   linkOpener.faults.setMode('fail', 'openUrl');
 
-  await press(/^Manage subscription/);
+  await pressControl(/^Manage subscription/);
 
   expect(screen.getByText(/^That page couldn't be opened/)).toBeOnTheScreen();
 });

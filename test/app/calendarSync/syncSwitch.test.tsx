@@ -15,7 +15,7 @@ import {
 } from '../../reconcilerSetup';
 import {
   advanceClock,
-  press,
+  pressControl,
   runAndFlush,
   type AppOptions,
 } from '../../renderApp';
@@ -30,7 +30,7 @@ async function openSettings(
   const services = await createProServices(options);
   services.platform = platform;
   await launchAndReconcile(services);
-  await press('Settings');
+  await pressControl('Settings');
   return services;
 }
 
@@ -41,11 +41,11 @@ function getSwitch() {
 test('an iPhone writes nothing until the user has confirmed that iCloud may store it', async () => {
   const services = await openSettings('ios');
 
-  await press(name, 'switch');
+  await pressControl(name, 'switch');
   expect(screen.getByText(/stored in iCloud/)).toBeOnTheScreen();
   expect(services.calendar.calendars.size).toBe(0);
 
-  await press('Start syncing');
+  await pressControl('Start syncing');
   expect(getSwitch()).toBeChecked();
   expect(services.calendar.getEntries()).not.toEqual([]);
 });
@@ -54,7 +54,7 @@ test('the first sync shows its progress', async () => {
   const services = await openSettings('android');
   services.calendar.faults.setMode('hang', 'upsertEvent');
 
-  await press(name, 'switch');
+  await pressControl(name, 'switch');
   await advanceClock(services, PROGRESS_INTERVAL_MS);
   await runAndFlush(() => services.calendar.faults.completeHungCalls());
 
@@ -69,7 +69,7 @@ test.each(['requestPermission', 'ensureAppCalendar', 'upsertEvent'] as const)(
     const services = await openSettings('android');
     services.calendar.faults.setMode('fail', method);
 
-    await press(name, 'switch');
+    await pressControl(name, 'switch');
     await waitForReconcilers(services);
 
     expect(getSwitch()).not.toBeChecked();
@@ -81,7 +81,7 @@ test.each(['requestPermission', 'ensureAppCalendar', 'upsertEvent'] as const)(
 test('a first sync that times out stays on, and the next sync completes it', async () => {
   const services = await openSettings('android');
   services.calendar.faults.setMode('hang', 'upsertEvent');
-  await press(name, 'switch');
+  await pressControl(name, 'switch');
   services.calendar.faults.setMode('succeed');
 
   await advanceClock(services, DEVICE_TIMEOUT_MS);
@@ -94,7 +94,7 @@ test('a first sync that times out stays on, and the next sync completes it', asy
 test('turning the sync off removes the calendar', async () => {
   const services = await openSettings('ios', SYNC_ON);
 
-  await press(name, 'switch');
+  await pressControl(name, 'switch');
 
   expect(getSwitch()).not.toBeChecked();
   expect(services.calendar.calendars.size).toBe(0);
@@ -104,7 +104,7 @@ test('the sync can be turned off without permission, and the entries go once it 
   const services = await openSettings('ios', SYNC_ON);
   services.calendar.permissionState = 'denied';
 
-  await press(name, 'switch');
+  await pressControl(name, 'switch');
   expect(getSwitch()).not.toBeChecked();
   expect(screen.getByText(/couldn't be removed yet/)).toBeOnTheScreen();
 
@@ -117,10 +117,10 @@ test('a sync that was restored on a new iPhone asks for confirmation and permiss
   const services = await createProServices(SYNC_ON);
   services.calendar.permissionState = 'undetermined';
   await launchAndReconcile(services);
-  await press('Settings');
+  await pressControl('Settings');
 
-  await press('Allow access');
-  await press('Start syncing');
+  await pressControl('Allow access');
+  await pressControl('Start syncing');
 
   expect(screen.queryByText('Calendar sync is paused')).toBeNull();
   expect(services.calendar.getEntries()).not.toEqual([]);
@@ -129,8 +129,8 @@ test('a sync that was restored on a new iPhone asks for confirmation and permiss
 test('a free user gets the Paywall, and the sync starts after the purchase', async () => {
   const services = await openSettings('android', { isPro: false });
 
-  await press(name);
-  await press(/¥/);
+  await pressControl(name);
+  await pressControl(/¥/);
 
   expect(getSwitch()).toBeChecked();
   expect(services.calendar.getEntries()).not.toEqual([]);

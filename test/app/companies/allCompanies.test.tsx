@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, readSavedData, renderApp } from '../../renderApp';
+import { pressControl, readSavedData, renderApp } from '../../renderApp';
 import { buildCompanies, selectCompany } from '../billing/billingFlows';
 
 function listRowCompanyNames(): string[] {
@@ -20,7 +20,7 @@ async function renderAllCompanies() {
 test('"All companies" is not offered for one company', async () => {
   await renderApp({ isPro: true, companies: buildCompanies(1) });
 
-  await press(/^Switch company/);
+  await pressControl(/^Switch company/);
 
   expect(screen.getAllByRole('radio')).toHaveLength(1);
 });
@@ -37,7 +37,7 @@ test("marking a row done changes only that row's company", async () => {
   const services = await renderAllCompanies();
   const [checkbox] = screen.getAllByRole('checkbox', { name: /Company 2/ });
 
-  await press(checkbox?.props.accessibilityLabel, 'checkbox');
+  await pressControl(checkbox?.props.accessibilityLabel, 'checkbox');
 
   const { companies } = await readSavedData(services);
   const doneCounts = companies.map(
@@ -63,9 +63,9 @@ test('one card counts the backfilled deadlines of every company', async () => {
 test('the backfilled card opens the list of the chosen company', async () => {
   await renderAllCompanies();
 
-  await press(/passed before you started/);
-  await press(/^Company 2, \d+ items/);
-  await press(/^Mark all/);
+  await pressControl(/passed before you started/);
+  await pressControl(/^Company 2, \d+ items/);
+  await pressControl(/^Mark all/);
 
   expect(screen.getByText('All caught up')).toBeOnTheScreen();
 });

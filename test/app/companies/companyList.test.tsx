@@ -3,7 +3,7 @@ import { buildCompanyData, getEvent, withEventFields } from '../../builders';
 import { createCompanyThroughOnboarding } from '../../flows';
 import {
   getButton,
-  press,
+  pressControl,
   readCompanyNames,
   renderApp,
   typeText,
@@ -22,7 +22,7 @@ async function renderCompanyList(companyCount: number, isPro = true) {
 test('an added company appears in the list', async () => {
   await renderCompanyList(1);
 
-  await press('Add a company');
+  await pressControl('Add a company');
   await createCompanyThroughOnboarding();
 
   expect(getButton(/^Sample KK, Mar year-end/)).toBeOnTheScreen();
@@ -31,9 +31,9 @@ test('an added company appears in the list', async () => {
 test('a renamed company appears under its new name', async () => {
   await renderCompanyList(2);
 
-  await press(/^Company 2, .*, Edit$/);
+  await pressControl(/^Company 2, .*, Edit$/);
   await typeText('Company name', 'Renamed KK');
-  await press('Save');
+  await pressControl('Save');
 
   expect(getButton(/^Renamed KK, .*, Edit$/)).toBeOnTheScreen();
 });
@@ -61,7 +61,7 @@ describe('deletion', () => {
     await renderApp({ companies: [withEventFields(data, id, { memo: 'A' })] });
     await openCompanyList();
 
-    await press('Delete Sample KK');
+    await pressControl('Delete Sample KK');
 
     expect(screen.getByText('Memos').parent).toHaveTextContent('Memos1 item');
   });
@@ -69,8 +69,8 @@ describe('deletion', () => {
   test('removes nothing when cancelled', async () => {
     const services = await renderCompanyList(2);
 
-    await press('Delete Company 2');
-    await press('Cancel');
+    await pressControl('Delete Company 2');
+    await pressControl('Cancel');
 
     expect(await readCompanyNames(services)).toHaveLength(2);
   });
@@ -78,8 +78,8 @@ describe('deletion', () => {
   test('removes only the confirmed company', async () => {
     const services = await renderCompanyList(3);
 
-    await press('Delete Company 2');
-    await press('Delete company');
+    await pressControl('Delete Company 2');
+    await pressControl('Delete company');
 
     expect(await readCompanyNames(services)).toEqual([
       'Company 1',
@@ -92,8 +92,8 @@ describe('deletion', () => {
     const services = await renderCompanyList(2);
     services.storage.faults.setMode('fail', 'setMany');
 
-    await press('Delete Company 2');
-    await press('Delete company');
+    await pressControl('Delete Company 2');
+    await pressControl('Delete company');
 
     expect(screen.getByText(/^That couldn't be saved/)).toBeOnTheScreen();
     expect(await readCompanyNames(services)).toHaveLength(2);
@@ -102,8 +102,8 @@ describe('deletion', () => {
   test('of the oldest company makes the next one editable without Pro', async () => {
     await renderCompanyList(2, false);
 
-    await press('Delete Company 1');
-    await press('Delete company');
+    await pressControl('Delete Company 1');
+    await pressControl('Delete company');
 
     expect(getButton(/^Company 2, .*, Edit$/)).toBeOnTheScreen();
   });
@@ -111,8 +111,8 @@ describe('deletion', () => {
   test('of the only company returns to onboarding', async () => {
     await renderCompanyList(1);
 
-    await press('Delete Company 1');
-    await press('Delete company');
+    await pressControl('Delete Company 1');
+    await pressControl('Delete company');
 
     expect(getButton('Create my deadlines')).toBeOnTheScreen();
   });

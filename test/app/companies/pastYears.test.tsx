@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompanyData, TODAY } from '../../builders';
 import { setSubscribed } from '../../reconcilerSetup';
-import { press, renderApp } from '../../renderApp';
+import { pressControl, renderApp } from '../../renderApp';
 import { BUY_LABEL } from '../billing/billingFlows';
 
 async function selectPreviousYear({ isPro = false, today = TODAY }) {
@@ -11,8 +11,8 @@ async function selectPreviousYear({ isPro = false, today = TODAY }) {
     doneBefore: today,
   });
   const services = await renderApp({ isPro, today, companies: [companyData] });
-  await press(/^Switch fiscal year/);
-  await press(/^FY Mar 2026/, 'radio');
+  await pressControl(/^Switch fiscal year/);
+  await pressControl(/^FY Mar 2026/, 'radio');
   return services;
 }
 
@@ -31,7 +31,7 @@ test('a past year opens the Paywall for a free user', async () => {
 test('closing the Paywall keeps the current year', async () => {
   await selectPreviousYear({});
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(getYearStrip('FY Mar 2027')).toBeOnTheScreen();
 });
@@ -39,7 +39,7 @@ test('closing the Paywall keeps the current year', async () => {
 test('a purchase continues into the chosen year', async () => {
   await selectPreviousYear({});
 
-  await press(BUY_LABEL);
+  await pressControl(BUY_LABEL);
 
   expect(getYearStrip('FY Mar 2026')).toBeOnTheScreen();
 });

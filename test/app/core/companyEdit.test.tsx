@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { getProfileAt } from '../../../src/domain/company/profileHistory';
 import { buildCompanyData, getEvent, withEventFields } from '../../builders';
 import { openCompanyForm } from '../../flows';
-import { press, readCompanyData, renderApp, typeText } from '../../renderApp';
+import {
+  pressControl,
+  readCompanyData,
+  renderApp,
+  typeText,
+} from '../../renderApp';
 
 const companyData = buildCompanyData({ setupDate: '2026-05-01' });
 
@@ -20,7 +25,7 @@ test('renaming asks nothing and keeps every memo', async () => {
   const services = await openForm({ ...companyData, events });
 
   await typeText('Company name', 'Renamed KK');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await readCompanyData(services)).toMatchObject({
     company: { name: 'Renamed KK' },
@@ -31,8 +36,8 @@ test('renaming asks nothing and keeps every memo', async () => {
 test('a consumption tax change preselects this fiscal year', async () => {
   await openForm();
 
-  await press('Exempt', 'radio');
-  await press('Save');
+  await pressControl('Exempt', 'radio');
+  await pressControl('Save');
 
   expect(
     screen.getByRole('radio', { name: 'This fiscal year, From 1 April 2026' }),
@@ -41,13 +46,13 @@ test('a consumption tax change preselects this fiscal year', async () => {
 
 test("the half-year scheme starts next month and keeps January's payment", async () => {
   const services = await openForm();
-  await press('Half-year withholding scheme', 'switch');
-  await press('Save');
+  await pressControl('Half-year withholding scheme', 'switch');
+  await pressControl('Save');
   expect(
     screen.getByRole('radio', { name: 'A month I choose, From February 2027' }),
   ).toBeChecked();
 
-  await press('Save these changes');
+  await pressControl('Save these changes');
 
   const data = await readCompanyData(services);
   expect(getEvent(data, 'withholding_monthly', '2027-01').due).toBe(
@@ -75,11 +80,11 @@ test.each([
   '$option gives $expectedStatuses for last, this and next year',
   async ({ option, expectedStatuses }) => {
     const services = await openForm();
-    await press('Exempt', 'radio');
-    await press('Save');
+    await pressControl('Exempt', 'radio');
+    await pressControl('Save');
 
-    await press(option, 'radio');
-    await press('Save these changes');
+    await pressControl(option, 'radio');
+    await pressControl('Save these changes');
 
     const { company, fiscalYears } = await readCompanyData(services);
     expect(
@@ -94,8 +99,8 @@ test('the sheet marks a removed deadline that has a memo', async () => {
   const { id } = getEvent(companyData, 'consumption_final', '2026-04..2027-03');
   await openForm(withEventFields(companyData, id, { memo: 'Draft sent' }));
 
-  await press('Exempt', 'radio');
-  await press('Save');
+  await pressControl('Exempt', 'radio');
+  await pressControl('Save');
 
   expect(screen.getByRole('heading', { name: 'Removed' })).toBeOnTheScreen();
   expect(screen.getByText('Has a memo')).toBeOnTheScreen();
@@ -103,10 +108,10 @@ test('the sheet marks a removed deadline that has a memo', async () => {
 
 test('the sheet shows a postponed deadline with both dates', async () => {
   await openForm();
-  await press(/^More settings/);
+  await pressControl(/^More settings/);
 
-  await press('Corporate tax filing extension', 'switch');
-  await press('Save');
+  await pressControl('Corporate tax filing extension', 'switch');
+  await pressControl('Save');
 
   expect(
     screen.getAllByText('31 May 2027 → 30 Jun 2027 · FY Mar 2027'),
@@ -117,8 +122,8 @@ test('leaving with unsaved changes asks first', async () => {
   await openForm();
   await typeText('Company name', 'Renamed KK');
 
-  await press('Back');
-  await press('Keep editing');
+  await pressControl('Back');
+  await pressControl('Keep editing');
 
   expect(screen.getByLabelText('Company name')).toHaveDisplayValue(
     'Renamed KK',
@@ -130,7 +135,7 @@ test('a failed save keeps the form open with its values', async () => {
   await typeText('Company name', 'Renamed KK');
   services.storage.faults.setMode('fail');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Company name')).toHaveDisplayValue(

@@ -5,7 +5,7 @@ import { buildCompanyData, type CompanyDataOptions } from '../../builders';
 import type { FakeServices } from '../../fakes/createFakeServices';
 import {
   advanceClock,
-  press,
+  pressControl,
   readSavedData,
   renderApp,
   resumeOn,
@@ -18,7 +18,7 @@ async function openDetail(rowName: RegExp, options: CompanyDataOptions = {}) {
     today: options.today,
     companies: [buildCompanyData(options)],
   });
-  await press(rowName);
+  await pressControl(rowName);
   return services;
 }
 
@@ -82,19 +82,19 @@ test('an election on a closed day says that it does not move', async () => {
 test('marking done shows the done date', async () => {
   await openDetail(REPORTS);
 
-  await press('Mark as done');
+  await pressControl('Mark as done');
 
   expect(screen.getByText('Done on 11 January 2027')).toBeOnTheScreen();
 });
 
 test('undoing a reopening restores the first done date', async () => {
   const services = await openDetail(REPORTS);
-  await press('Mark as done');
+  await pressControl('Mark as done');
   await advanceClock(services, TOGGLE_SETTLE_MS);
   await resumeOn(services, '2027-01-20');
 
-  await press('Reopen');
-  await press('Undo');
+  await pressControl('Reopen');
+  await pressControl('Undo');
 
   expect(screen.getByText('Done on 11 January 2027')).toBeOnTheScreen();
 });
@@ -113,7 +113,7 @@ describe('the memo', () => {
       services => advanceClock(services, MEMO_SAVE_DELAY_MS),
     ],
     ['on blur', () => fireEvent(screen.getByLabelText('Memo'), 'blur')],
-    ['when the screen closes', () => press('Back')],
+    ['when the screen closes', () => pressControl('Back')],
     [
       'when the app is about to be killed with the field focused',
       services => runAndFlush(() => services.lifecycle.enterBackground()),
@@ -135,7 +135,7 @@ describe('the memo', () => {
       screen.getByText('Shorten it to 500 characters to save it'),
     ).toBeOnTheScreen();
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -148,7 +148,7 @@ describe('the memo', () => {
     expect(screen.getByText("The memo isn't saved yet")).toBeOnTheScreen();
 
     services.storage.faults.setMode('succeed');
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await readMemos(services)).toEqual(['Receipt 123']);
   });

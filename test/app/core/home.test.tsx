@@ -3,7 +3,7 @@ import { TOGGLE_SETTLE_MS } from '../../../src/store/actions/eventActions';
 import { buildCompanyData, getEvent, TODAY } from '../../builders';
 import {
   advanceClock,
-  press,
+  pressControl,
   readSavedData,
   renderApp,
   renderHome,
@@ -80,7 +80,7 @@ describe('ticking', () => {
   test('a ticked row leaves Home after it has settled', async () => {
     const services = await renderHome();
 
-    await press(DECEMBER_WITHHOLDING, 'checkbox');
+    await pressControl(DECEMBER_WITHHOLDING, 'checkbox');
     expect(
       screen.getByRole('checkbox', { name: DECEMBER_WITHHOLDING }),
     ).toBeChecked();
@@ -94,24 +94,24 @@ describe('ticking', () => {
   test('a double tap counts once', async () => {
     await renderHome();
 
-    await press(DECEMBER_WITHHOLDING, 'checkbox');
-    await press(DECEMBER_WITHHOLDING, 'checkbox');
+    await pressControl(DECEMBER_WITHHOLDING, 'checkbox');
+    await pressControl(DECEMBER_WITHHOLDING, 'checkbox');
 
     expect(screen.getByText('1/50')).toBeOnTheScreen();
   });
 
   test('Undo reopens the deadline', async () => {
     await renderHome();
-    await press(DECEMBER_WITHHOLDING, 'checkbox');
+    await pressControl(DECEMBER_WITHHOLDING, 'checkbox');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText('0/50')).toBeOnTheScreen();
   });
 
   test('a tick survives a restart', async () => {
     const services = await renderHome();
-    await press(DECEMBER_WITHHOLDING, 'checkbox');
+    await pressControl(DECEMBER_WITHHOLDING, 'checkbox');
 
     await restartApp(services);
 
@@ -122,7 +122,7 @@ describe('ticking', () => {
     const services = await renderHome();
     services.storage.writes = [];
 
-    await press(DECEMBER_WITHHOLDING, 'checkbox');
+    await pressControl(DECEMBER_WITHHOLDING, 'checkbox');
 
     expect(services.storage.writes).toEqual([['year:company-1:2026-04-01']]);
   });
@@ -131,7 +131,7 @@ describe('ticking', () => {
     const services = await renderHome();
     services.storage.faults.setMode('fail');
 
-    await press(DECEMBER_WITHHOLDING, 'checkbox');
+    await pressControl(DECEMBER_WITHHOLDING, 'checkbox');
 
     expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
     expect(
@@ -152,10 +152,10 @@ describe('backfilled deadlines', () => {
 
   test('can be ticked all at once', async () => {
     await renderHome();
-    await press(CARD);
+    await pressControl(CARD);
 
-    await press('Mark all 36 as done');
-    await press('Back to Home');
+    await pressControl('Mark all 36 as done');
+    await pressControl('Back to Home');
 
     expect(screen.queryByText(/passed before you started/)).toBeNull();
     expect(screen.getByText('33/50')).toBeOnTheScreen();
@@ -163,10 +163,10 @@ describe('backfilled deadlines', () => {
 
   test('ticking all can be undone', async () => {
     await renderHome();
-    await press(CARD);
-    await press('Mark all 36 as done');
+    await pressControl(CARD);
+    await pressControl('Mark all 36 as done');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(
       screen.getByRole('button', { name: 'Mark all 36 as done' }),
@@ -175,10 +175,10 @@ describe('backfilled deadlines', () => {
 
   test('one can be kept as really overdue', async () => {
     await renderHome();
-    await press(CARD);
+    await pressControl(CARD);
 
-    await press('Not done, Social insurance premium, Nov');
-    await press('Back');
+    await pressControl('Not done, Social insurance premium, Nov');
+    await pressControl('Back');
 
     expect(
       screen.getByRole('button', {
@@ -213,9 +213,9 @@ describe('the yearly consumption tax question', () => {
 
   test('is asked once', async () => {
     const services = await renderInNewYear();
-    await press(CARD);
+    await pressControl(CARD);
 
-    await press('Confirm');
+    await pressControl('Confirm');
     await restartApp(services);
 
     expect(screen.queryByRole('button', { name: CARD })).toBeNull();
@@ -223,10 +223,10 @@ describe('the yearly consumption tax question', () => {
 
   test("becoming exempt on 5 April keeps last year's return and drops this year's", async () => {
     const services = await renderInNewYear();
-    await press(CARD);
+    await pressControl(CARD);
 
-    await press('Exempt', 'radio');
-    await press('Confirm');
+    await pressControl('Exempt', 'radio');
+    await pressControl('Confirm');
 
     expect(
       screen.getByRole('button', {

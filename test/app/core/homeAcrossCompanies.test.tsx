@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompanyData } from '../../builders';
-import { press, renderApp } from '../../renderApp';
+import { pressControl, renderApp } from '../../renderApp';
 
 const companies = [
   buildCompanyData(),
@@ -9,10 +9,10 @@ const companies = [
 
 test('the list across companies grows beyond eight rows', async () => {
   await renderApp({ isPro: true, companies });
-  await press(/^Switch company/);
-  await press(/^All companies/, 'radio');
+  await pressControl(/^Switch company/);
+  await pressControl(/^All companies/, 'radio');
 
-  await press('Show more');
+  await pressControl('Show more');
 
   expect(screen.getAllByRole('checkbox')).toHaveLength(24);
 });
@@ -22,7 +22,7 @@ test.each(['Schedule', 'Calendar'])(
   async tab => {
     await renderApp({ companies, device: { lastCompanyId: 'company-2' } });
 
-    await press(tab, 'tab');
+    await pressControl(tab, 'tab');
 
     expect(
       screen.getByText('Read-only: the free plan edits one company'),

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCompanyThroughOnboarding } from '../../flows';
 import {
-  press,
+  pressControl,
   readSavedData,
   renderApp,
   restartApp,
@@ -11,7 +11,7 @@ import {
 test('an empty form names the two required fields', async () => {
   await renderApp();
 
-  await press('Create my deadlines');
+  await pressControl('Create my deadlines');
 
   expect(screen.getByText('Enter the company name')).toBeOnTheScreen();
   expect(screen.getByText('Choose the year-end month')).toBeOnTheScreen();
@@ -35,7 +35,7 @@ test('a name over 40 characters is kept and gets a message', async () => {
 test('a company that pays nobody must answer both questions', async () => {
   await renderApp();
 
-  await createCompanyThroughOnboarding(() => press('Nobody', 'radio'));
+  await createCompanyThroughOnboarding(() => pressControl('Nobody', 'radio'));
 
   expect(screen.getAllByText('Choose yes or no')).toHaveLength(2);
 });
@@ -44,11 +44,11 @@ test('an incorporation date adds the first-year filings', async () => {
   const services = await renderApp();
 
   await createCompanyThroughOnboarding(async () => {
-    await press(/^More settings/);
-    await press(/^Incorporation date/);
-    await press('Previous month');
-    await press('Previous month');
-    await press('Mon 16 Nov 2026', 'radio');
+    await pressControl(/^More settings/);
+    await pressControl(/^Incorporation date/);
+    await pressControl('Previous month');
+    await pressControl('Previous month');
+    await pressControl('Mon 16 Nov 2026', 'radio');
   });
 
   const { companies } = await readSavedData(services);
@@ -63,7 +63,7 @@ test('an incorporation date adds the first-year filings', async () => {
 test('a chosen language outlasts a restart', async () => {
   const services = await renderApp();
 
-  await press('日本語');
+  await pressControl('日本語');
   await restartApp(services);
 
   expect(
@@ -75,9 +75,9 @@ test('a new company is asked for its incorporation date without opening "More se
   const services = await renderApp();
 
   await createCompanyThroughOnboarding(async () => {
-    await press('In its first or second year', 'switch');
-    await press(/^Incorporation date/);
-    await press('Tue 5 Jan 2027', 'radio');
+    await pressControl('In its first or second year', 'switch');
+    await pressControl(/^Incorporation date/);
+    await pressControl('Tue 5 Jan 2027', 'radio');
   });
 
   const { companies } = await readSavedData(services);
@@ -88,7 +88,7 @@ test('a new company cannot be saved without its incorporation date', async () =>
   await renderApp();
 
   await createCompanyThroughOnboarding(() =>
-    press('In its first or second year', 'switch'),
+    pressControl('In its first or second year', 'switch'),
   );
 
   expect(screen.getByText('Choose the incorporation date')).toBeOnTheScreen();
@@ -98,10 +98,10 @@ test('turning the new company switch off drops the incorporation date', async ()
   const services = await renderApp();
 
   await createCompanyThroughOnboarding(async () => {
-    await press('In its first or second year', 'switch');
-    await press(/^Incorporation date/);
-    await press('Tue 5 Jan 2027', 'radio');
-    await press('In its first or second year', 'switch');
+    await pressControl('In its first or second year', 'switch');
+    await pressControl(/^Incorporation date/);
+    await pressControl('Tue 5 Jan 2027', 'radio');
+    await pressControl('In its first or second year', 'switch');
   });
 
   const { companies } = await readSavedData(services);

@@ -5,7 +5,7 @@ import {
   advanceClock,
   createTestServices,
   launchApp,
-  press,
+  pressControl,
   resumeOn,
 } from '../../renderApp';
 
@@ -47,8 +47,8 @@ test.each([
 describe('continuing with one corrupt record among good ones', () => {
   async function continueWithCorruptYear() {
     const launch = await launchWithRecord(LAST_YEAR_KEY, 'corrupt');
-    await press('Continue with what can be read');
-    await press('Continue');
+    await pressControl('Continue with what can be read');
+    await pressControl('Continue');
     return launch;
   }
 
@@ -79,7 +79,7 @@ test('a failed read can be retried', async () => {
   expect(screen.getByText("Your data couldn't be opened")).toBeOnTheScreen();
 
   services.storage.faults.setMode('succeed');
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('33/50')).toBeOnTheScreen();
 });
@@ -108,7 +108,7 @@ test('a render error shows a recovery screen, and the data is intact afterwards'
   consoleError.mockRestore();
 
   services.views.Gradient = Gradient;
-  await press('Reopen');
+  await pressControl('Reopen');
 
   expect(screen.getByText('33/50')).toBeOnTheScreen();
 });

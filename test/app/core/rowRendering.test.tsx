@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompanyData } from '../../builders';
-import { press, renderApp } from '../../renderApp';
+import { pressControl, renderApp } from '../../renderApp';
 
 /** A row's root view gets new children exactly when the row renders again. */
 function getRowChildren(): unknown[] {
@@ -13,10 +13,10 @@ test.each(['Home', 'Schedule'])(
   'a tick on %s renders no other row again',
   async tab => {
     await renderApp({ companies: [buildCompanyData()] });
-    await press(tab, 'tab');
+    await pressControl(tab, 'tab');
     const childrenBefore = getRowChildren();
 
-    await press(/Withholding tax payment, Dec/, 'checkbox');
+    await pressControl(/Withholding tax payment, Dec/, 'checkbox');
 
     const renderedRows = getRowChildren().filter(
       children => !childrenBefore.includes(children),

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import type { IsoDate } from '../../../src/domain/dates/isoDate';
 import { buildCompanyData, TODAY } from '../../builders';
-import { press, renderApp } from '../../renderApp';
+import { pressControl, renderApp } from '../../renderApp';
 
 async function openTab(tab: string, today: IsoDate = TODAY) {
   await renderApp({ today, companies: [buildCompanyData({ today })] });
-  await press(tab, 'tab');
+  await pressControl(tab, 'tab');
 }
 
 describe('Schedule', () => {
@@ -13,7 +13,7 @@ describe('Schedule', () => {
     await openTab('Schedule');
     expect(screen.queryByRole('heading', { name: 'April 2026' })).toBeNull();
 
-    await press(/^Show earlier months/);
+    await pressControl(/^Show earlier months/);
 
     expect(
       screen.getByRole('heading', { name: 'April 2026' }),
@@ -23,7 +23,7 @@ describe('Schedule', () => {
   test("lists last year's open return above the months, outside the counts", async () => {
     await openTab('Schedule', '2027-04-10');
 
-    await press('Consumption', 'radio');
+    await pressControl('Consumption', 'radio');
 
     expect(
       screen.getByRole('heading', { name: 'Open from earlier years' }),
@@ -38,10 +38,10 @@ describe('Schedule', () => {
 
   test('an empty filter can be cleared', async () => {
     await openTab('Schedule');
-    await press('Labour', 'radio');
+    await pressControl('Labour', 'radio');
     expect(screen.getByText('Nothing due here')).toBeOnTheScreen();
 
-    await press('Clear the filters');
+    await pressControl('Clear the filters');
 
     expect(screen.getByRole('radio', { name: 'All 50' })).toBeChecked();
   });
@@ -49,8 +49,8 @@ describe('Schedule', () => {
   test('a year that has ended is free until its last due date has passed', async () => {
     await openTab('Schedule', '2027-05-31');
 
-    await press(/^Switch fiscal year/);
-    await press(/^FY Mar 2027/, 'radio');
+    await pressControl(/^Switch fiscal year/);
+    await pressControl(/^FY Mar 2027/, 'radio');
 
     expect(
       screen.getByRole('button', { name: /^Switch fiscal year: FY Mar 2027,/ }),
@@ -71,7 +71,7 @@ describe('Calendar', () => {
   test('a selected holiday shows its name', async () => {
     await openTab('Calendar');
 
-    await press(/^Mon 11 Jan 2027/, 'radio');
+    await pressControl(/^Mon 11 Jan 2027/, 'radio');
 
     expect(screen.getByText('Coming of Age Day')).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('Calendar', () => {
     await openTab('Calendar');
 
     for (let step = 0; step < 4; step++) {
-      await press('Next month');
+      await pressControl('Next month');
     }
 
     expect(

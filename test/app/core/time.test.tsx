@@ -5,7 +5,7 @@ import {
   advanceClock,
   createTestServices,
   launchApp,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   resumeOn,
@@ -72,7 +72,7 @@ describe('reopened after 14 months', () => {
   test('the current year and the next exist', async () => {
     await reopenLater();
 
-    await press(/^Switch fiscal year: FY Mar 2028,/);
+    await pressControl(/^Switch fiscal year: FY Mar 2028,/);
 
     expect(
       screen.getByRole('radio', { name: /^FY Mar 2029/ }),
@@ -92,7 +92,7 @@ describe('reopened after 14 months', () => {
   test('a missed return of a locked past year opens without the Paywall', async () => {
     await reopenLater();
 
-    await press(
+    await pressControl(
       /^Final returns, Corporate, Corporate tax return, Mon 31 May 2027/,
     );
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildCompanyData } from '../../builders';
 import { openCompanyForm } from '../../flows';
 import {
-  press,
+  pressControl,
   readCompanyData,
   readSavedData,
   renderApp,
@@ -14,7 +14,7 @@ import { pressTwiceDuringWrite } from './doubleTapFlows';
 
 async function fillCompanyForm() {
   await typeText('Company name', 'New KK');
-  await press('Mar', 'radio');
+  await pressControl('Mar', 'radio');
 }
 
 test('onboarding creates one company and opens no Paywall', async () => {
@@ -33,7 +33,7 @@ test('the form adds one company and goes back one screen', async () => {
     companies: buildCompanies(1),
   });
   await openCompanyList();
-  await press('Add a company');
+  await pressControl('Add a company');
   await fillCompanyForm();
 
   await pressTwiceDuringWrite(services, 'Create my deadlines');
@@ -59,8 +59,8 @@ test('confirming a reviewed edit records one profile change and goes back one sc
     companies: [buildCompanyData({ setupDate: '2026-05-01' })],
   });
   await openCompanyForm();
-  await press('Exempt', 'radio');
-  await press('Save');
+  await pressControl('Exempt', 'radio');
+  await pressControl('Save');
 
   await pressTwiceDuringWrite(services, 'Save these changes');
 
@@ -76,8 +76,8 @@ test('the yearly consumption tax answer records one profile change', async () =>
       buildCompanyData({ setupDate, consumptionConfirmedOn: setupDate }),
     ],
   });
-  await press(/^A new fiscal year has begun/);
-  await press('Exempt', 'radio');
+  await pressControl(/^A new fiscal year has begun/);
+  await pressControl('Exempt', 'radio');
 
   await pressTwiceDuringWrite(services, 'Confirm');
 
@@ -91,7 +91,7 @@ test('a deletion removes one company', async () => {
     companies: buildCompanies(2),
   });
   await openCompanyList();
-  await press('Delete Company 1');
+  await pressControl('Delete Company 1');
 
   await pressTwiceDuringWrite(services, 'Delete company');
 
@@ -102,7 +102,7 @@ test('a deletion removes one company', async () => {
 
 test('a registration number is saved and the invoicing app stays closed', async () => {
   const services = await renderInstalledSheet();
-  await press(/^Registration no/);
+  await pressControl(/^Registration no/);
   await typeText('Invoice registration number (optional)', VALID_NUMBER);
 
   await pressTwiceDuringWrite(services, 'Save');

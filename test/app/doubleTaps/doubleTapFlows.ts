@@ -1,6 +1,6 @@
 import type { FakeServices } from '../../fakes/createFakeServices';
 import type { FaultInjector } from '../../fakes/FaultInjector';
-import { press, runAndFlush, type Role } from '../../renderApp';
+import { pressControl, runAndFlush, type Role } from '../../renderApp';
 
 type Name = string | RegExp;
 
@@ -8,7 +8,7 @@ const SECOND_TAP_DELAY_MS = 150;
 
 /** The second tap of a double tap, on the control that is now under the finger. */
 export function pressSecondTap(name: Name, role?: Role): Promise<void> {
-  return press(name, role, SECOND_TAP_DELAY_MS);
+  return pressControl(name, role, SECOND_TAP_DELAY_MS);
 }
 
 /** Runs `action` while `method` hangs, then completes the calls. Resolves to their count. */
@@ -26,7 +26,7 @@ export async function runWhileHanging<Service>(
 }
 
 export async function pressTwice(name: Name, role?: Role): Promise<void> {
-  await press(name, role);
+  await pressControl(name, role);
   await pressSecondTap(name, role);
 }
 

@@ -7,7 +7,7 @@ import {
   renderProApp,
   setUpJapanTimeZone,
 } from '../../reconcilerSetup';
-import { press, readCompanyData } from '../../renderApp';
+import { pressControl, readCompanyData } from '../../renderApp';
 import { pressSecondTap, pressTwiceDuringWrite } from './doubleTapFlows';
 
 setUpJapanTimeZone();
@@ -27,7 +27,7 @@ async function renderDetail(event = finalReturn) {
 
 async function renderBackfilledList() {
   const services = await renderProApp();
-  await press(/^36 deadlines passed before you started/);
+  await pressControl(/^36 deadlines passed before you started/);
   return services;
 }
 
@@ -56,7 +56,7 @@ test('Event detail marks the event done once', async () => {
 test('a second tap just after the write does not reopen the event', async () => {
   await renderDetail();
 
-  await press(en.detail.markDone);
+  await pressControl(en.detail.markDone);
   await pressSecondTap(en.detail.reopen);
 
   expect(
@@ -88,7 +88,7 @@ test('marking all backfilled events done can still be undone', async () => {
   const services = await renderBackfilledList();
 
   await pressTwiceDuringWrite(services, 'Mark all 36 as done');
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(
     screen.getByRole('button', { name: 'Mark all 36 as done' }),

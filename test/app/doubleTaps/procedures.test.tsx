@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildProcedure, INSURED } from '../../procedureBuilders';
-import { press, readCompanyData, typeText } from '../../renderApp';
+import { pressControl, readCompanyData, typeText } from '../../renderApp';
 import { openProcedures, pickDate } from '../procedures/steps';
 import { pressTwiceDuringWrite } from './doubleTapFlows';
 
@@ -11,13 +11,13 @@ const HIRE = buildProcedure('hire', '2027-01-08', {
 
 async function openHire() {
   const services = await openProcedures({ procedures: [HIRE] });
-  await press(/^Hire · Sato/);
+  await pressControl(/^Hire · Sato/);
   return services;
 }
 
 test('the form saves one procedure', async () => {
   const services = await openProcedures();
-  await press('Leaver');
+  await pressControl('Leaver');
   await pickDate('Leaving date', '2027-01-31');
 
   await pressTwiceDuringWrite(services, 'Add 4 deadlines');
@@ -27,7 +27,7 @@ test('the form saves one procedure', async () => {
 
 test('saving an edit goes back one screen', async () => {
   const services = await openHire();
-  await press('Edit procedure');
+  await pressControl('Edit procedure');
   await typeText('Name (optional)', 'Saito');
 
   await pressTwiceDuringWrite(services, 'Save');
@@ -39,7 +39,7 @@ test('saving an edit goes back one screen', async () => {
 
 test('a deletion removes the procedure and returns to the tab', async () => {
   const services = await openHire();
-  await press('Delete this procedure');
+  await pressControl('Delete this procedure');
 
   await pressTwiceDuringWrite(services, 'Delete');
 
@@ -56,7 +56,7 @@ test('updating the company from a procedure records one profile change', async (
     hasEmployees: false,
     procedures: [firstHire],
   });
-  await press(/^Hire, /);
+  await pressControl(/^Hire, /);
 
   await pressTwiceDuringWrite(services, 'Update the company');
 

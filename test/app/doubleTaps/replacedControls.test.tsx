@@ -4,7 +4,7 @@ import { buildSimulationRun } from '../../buildSimulationRun';
 import { openCompanyForm } from '../../flows';
 import { buildProcedure } from '../../procedureBuilders';
 import {
-  press,
+  pressControl,
   readCompanyData,
   readSavedData,
   renderApp,
@@ -27,7 +27,7 @@ describe('a second tap on a sheet that the first tap opened', () => {
     const services = await openSimulator();
     await typeSampleAmounts();
 
-    await press(SUBMIT_LABEL);
+    await pressControl(SUBMIT_LABEL);
     await pressSecondTap(CONFIRM_LABEL);
 
     expect((await readSavedData(services)).simulationRuns).toEqual([]);
@@ -38,9 +38,9 @@ describe('a second tap on a sheet that the first tap opened', () => {
       companies: [buildCompanyData({ setupDate: '2026-05-01' })],
     });
     await openCompanyForm();
-    await press('Exempt', 'radio');
+    await pressControl('Exempt', 'radio');
 
-    await press('Save');
+    await pressControl('Save');
     await pressSecondTap('Save these changes');
 
     const { company } = await readCompanyData(services);
@@ -51,9 +51,9 @@ describe('a second tap on a sheet that the first tap opened', () => {
     const services = await openProcedures({
       procedures: [buildProcedure('bonus', TODAY, { isPaid: true })],
     });
-    await press(/^Bonus, /);
+    await pressControl(/^Bonus, /);
 
-    await press('Delete this procedure');
+    await pressControl('Delete this procedure');
     await pressSecondTap('Delete');
 
     expect((await readCompanyData(services)).procedures).toHaveLength(1);
@@ -64,9 +64,9 @@ describe('a second tap on a sheet that the first tap opened', () => {
       isPro: true,
       simulationRuns: [buildSimulationRun()],
     });
-    await press(/^FY Mar 2027, ¥/);
+    await pressControl(/^FY Mar 2027, ¥/);
 
-    await press('Delete this estimate');
+    await pressControl('Delete this estimate');
     await pressSecondTap('Delete');
 
     expect((await readSavedData(services)).simulationRuns).toHaveLength(1);
@@ -75,7 +75,7 @@ describe('a second tap on a sheet that the first tap opened', () => {
   test('does not close the sheet', async () => {
     await renderHome();
 
-    await press(/^Switch company/);
+    await pressControl(/^Switch company/);
     await pressSecondTap('Close');
 
     expect(screen.getByRole('radio', { name: /^Sample KK/ })).toBeOnTheScreen();
@@ -85,13 +85,13 @@ describe('a second tap on a sheet that the first tap opened', () => {
 describe('a second tap just after the write', () => {
   async function renderBackfilledList() {
     await renderHome();
-    await press(/^36 deadlines passed before you started/);
+    await pressControl(/^36 deadlines passed before you started/);
   }
 
   test('does not keep the next row as overdue', async () => {
     await renderBackfilledList();
 
-    await press('Not done, Social insurance premium, Nov');
+    await pressControl('Not done, Social insurance premium, Nov');
     await pressSecondTap('Not done, Year-end adjustment, 2026 pay');
 
     expect(
@@ -102,7 +102,7 @@ describe('a second tap just after the write', () => {
   test('does not press Undo', async () => {
     await renderBackfilledList();
 
-    await press('Mark all 36 as done');
+    await pressControl('Mark all 36 as done');
     await pressSecondTap('Undo');
 
     expect(screen.queryByRole('button', { name: /^Mark all/ })).toBeNull();
@@ -113,7 +113,7 @@ describe('a second tap just after the write', () => {
     await openCompanyForm();
     await typeText('Company name', 'Renamed KK');
 
-    await press('Save');
+    await pressControl('Save');
     await pressSecondTap(/^Manage companies/);
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
@@ -122,10 +122,10 @@ describe('a second tap just after the write', () => {
 
 test('a second tap on the Paywall that the first tap opened starts no purchase', async () => {
   const { billing } = await renderHome();
-  await press('Settings');
-  await press(/^Manage companies/);
+  await pressControl('Settings');
+  await pressControl(/^Manage companies/);
 
-  await press('Add a company');
+  await pressControl('Add a company');
   await pressSecondTap(BUY_LABEL);
 
   expect(billing.purchaseRequestCount).toBe(0);
@@ -142,8 +142,8 @@ test('a double tap on Back goes back one screen', async () => {
 
 test('two quick presses of one control both count', async () => {
   await openProcedures();
-  await press('Leaver');
-  await press(/^Leaving date,/);
+  await pressControl('Leaver');
+  await pressControl(/^Leaving date,/);
 
   await pressTwice('Next month');
 

@@ -10,7 +10,7 @@ import {
 import {
   createTestServices,
   launchApp,
-  press,
+  pressControl,
   readSavedData,
 } from '../../renderApp';
 import { launchIntoSettings, pickBackup } from '../backup/backupFlows';
@@ -56,7 +56,7 @@ test('continuing with the readable data replaces the store once', async () => {
   });
   services.storage.entries.set('app', 'corrupt');
   await launchApp(services);
-  await press('Continue with what can be read');
+  await pressControl('Continue with what can be read');
 
   const writeCount = await runWhileHanging(
     services.storage.faults,
@@ -74,8 +74,8 @@ test('restoring purchases asks the store once', async () => {
     billing.faults,
     'restorePurchases',
     async () => {
-      await press(en.pro.restore);
-      await press(en.pro.restoring);
+      await pressControl(en.pro.restore);
+      await pressControl(en.pro.restoring);
     },
   );
 
@@ -84,7 +84,7 @@ test('restoring purchases asks the store once', async () => {
 
 test('restoring purchases on the Paywall asks the store once', async () => {
   const { billing } = await launchIntoSettings();
-  await press(/^Upgrade to Pro/);
+  await pressControl(/^Upgrade to Pro/);
 
   const requestCount = await runWhileHanging(
     billing.faults,
@@ -99,7 +99,7 @@ test('calendar sync is turned on once', async () => {
   const services = await createProServices();
   services.platform = 'android';
   await launchAndReconcile(services);
-  await press('Settings');
+  await pressControl('Settings');
 
   await pressTwiceDuringWrite(services, /^Sync to calendar/, 'switch');
 
@@ -111,7 +111,7 @@ test('calendar sync is turned on once', async () => {
 
 test('a default reminder is turned off once', async () => {
   const services = await renderProApp();
-  await press('Settings');
+  await pressControl('Settings');
 
   await pressTwiceDuringWrite(services, 'D-7', 'checkbox');
 

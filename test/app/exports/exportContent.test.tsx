@@ -6,7 +6,7 @@ import {
   TODAY,
   withEventFields,
 } from '../../builders';
-import { press, renderApp } from '../../renderApp';
+import { pressControl, renderApp } from '../../renderApp';
 import {
   exportCsv,
   getSharedContent,
@@ -42,11 +42,11 @@ test("a procedure's row names its person", async () => {
 test('the file follows the language', async () => {
   const companies = [buildCompanyData()];
   const services = await renderApp({ isPro: true, language: 'ja', companies });
-  await press('年間予定', 'tab');
-  await press('書き出す');
+  await pressControl('年間予定', 'tab');
+  await pressControl('書き出す');
 
-  await press(/^CSV/, 'radio');
-  await press('CSVを書き出す');
+  await pressControl(/^CSV/, 'radio');
+  await pressControl('CSVを書き出す');
 
   expect(listCsvRows(services)[0]?.join()).toBe(
     '件名,期限,状態,メモ,対象期間,区分,本来の期限,完了日',
@@ -58,11 +58,11 @@ test('the selected year is exported whole, whatever the filter', async () => {
     isPro: true,
     companies: [buildCompanyData()],
   });
-  await press('Schedule', 'tab');
-  await press(/^Switch fiscal year/);
-  await press(/^FY Mar 2028/, 'radio');
-  await press(/^Done/, 'radio');
-  await press('Export');
+  await pressControl('Schedule', 'tab');
+  await pressControl(/^Switch fiscal year/);
+  await pressControl(/^FY Mar 2028/, 'radio');
+  await pressControl(/^Done/, 'radio');
+  await pressControl('Export');
 
   await exportCsv();
 
@@ -74,7 +74,7 @@ test('the selected year is exported whole, whatever the filter', async () => {
 test('a slash in the company name is replaced in the name of the PDF', async () => {
   const { fileSharing } = await openExport(buildCompanyData({ name: 'A/B' }));
 
-  await press('Export as PDF');
+  await pressControl('Export as PDF');
 
   expect(fileSharing.sharedFiles).toMatchObject([
     { fileName: 'A_B_FY Mar 2027.pdf', mimeType: 'application/pdf' },
@@ -88,7 +88,7 @@ test('the PDF holds the company, year, progress, months, statuses, steps and mem
     withEventFields(companyData, id, { memo: '<控え>', completedSteps: [4] }),
   );
 
-  await press('Export as PDF');
+  await pressControl('Export as PDF');
 
   for (const expected of [
     '<h1>髙橋&amp;𠮷田&lt;b&gt;合同会社</h1>',

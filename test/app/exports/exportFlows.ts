@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import type { CompanyData } from '../../../src/domain/company/companyData';
 import { buildCompanyData } from '../../builders';
 import type { FakeServices } from '../../fakes/createFakeServices';
-import { press, renderApp, type AppOptions } from '../../renderApp';
+import { pressControl, renderApp, type AppOptions } from '../../renderApp';
 
 /** Launches the app, by default with Pro, and presses Export on the Schedule. */
 export async function openExport(
@@ -14,15 +14,15 @@ export async function openExport(
     companies: [companyData],
     ...options,
   });
-  await press('Schedule', 'tab');
-  await press('Export');
+  await pressControl('Schedule', 'tab');
+  await pressControl('Export');
   return services;
 }
 
 /** From the export sheet. */
 export async function exportCsv(): Promise<void> {
-  await press(/^CSV/, 'radio');
-  await press('Export as CSV');
+  await pressControl(/^CSV/, 'radio');
+  await pressControl('Export as CSV');
 }
 
 export function getSharedContent({ fileSharing }: FakeServices): string {

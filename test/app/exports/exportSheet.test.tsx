@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FILE_TIMEOUT_MS } from '../../../src/store/actions/shareTemporaryFile';
 import { buildCompanyData } from '../../builders';
-import { advanceClock, press, runAndFlush } from '../../renderApp';
+import { advanceClock, pressControl, runAndFlush } from '../../renderApp';
 import { setSubscribed } from '../../reconcilerSetup';
 import { BUY_LABEL, queryPaywall } from '../billing/billingFlows';
 import { exportCsv, openExport } from './exportFlows';
@@ -12,7 +12,7 @@ const FAILURE_TITLE = "The file couldn't be exported";
 async function startHungRendering() {
   const services = await openExport();
   services.pdfRenderer.faults.setMode('hang');
-  await press('Export as PDF');
+  await pressControl('Export as PDF');
   return services;
 }
 
@@ -26,7 +26,7 @@ test('a free user gets the Paywall instead of the sheet', async () => {
 test('a purchase continues into the sheet', async () => {
   await openExport(buildCompanyData(), { isPro: false });
 
-  await press(BUY_LABEL);
+  await pressControl(BUY_LABEL);
 
   expect(screen.getByText(SHEET_TITLE)).toBeOnTheScreen();
 });
@@ -35,7 +35,7 @@ test('an entitlement that expires while the sheet is open leads to the Paywall',
   const services = await openExport();
   await setSubscribed(services, false);
 
-  await press('Export as PDF');
+  await pressControl('Export as PDF');
 
   expect(queryPaywall()).toBeOnTheScreen();
   expect(services.fileSharing.sharedFiles).toEqual([]);
@@ -44,7 +44,7 @@ test('an entitlement that expires while the sheet is open leads to the Paywall',
 test('the sheet closes after sharing', async () => {
   await openExport();
 
-  await press('Export as PDF');
+  await pressControl('Export as PDF');
 
   expect(screen.queryByText(SHEET_TITLE)).toBeNull();
 });
@@ -53,7 +53,7 @@ test('a cancelled share leaves the sheet open without an error', async () => {
   const services = await openExport();
   services.fileSharing.result = 'cancelled';
 
-  await press('Export as PDF');
+  await pressControl('Export as PDF');
 
   expect(screen.getByText('Export as PDF')).toBeOnTheScreen();
   expect(screen.queryByText(FAILURE_TITLE)).toBeNull();
@@ -62,7 +62,7 @@ test('a cancelled share leaves the sheet open without an error', async () => {
 test('a second press during rendering starts nothing', async () => {
   const { pdfRenderer } = await startHungRendering();
 
-  await press('Creating the PDF…');
+  await pressControl('Creating the PDF…');
 
   expect(pdfRenderer.faults.hungCallCount).toBe(1);
 });
@@ -78,7 +78,7 @@ test('rendering that hangs times out', async () => {
 test('closing the sheet during rendering keeps the share sheet closed', async () => {
   const { pdfRenderer, fileSharing } = await startHungRendering();
 
-  await press('Close');
+  await pressControl('Close');
   await runAndFlush(() => pdfRenderer.faults.completeHungCalls());
 
   expect(fileSharing.sharedFiles).toEqual([]);
@@ -87,7 +87,7 @@ test('closing the sheet during rendering keeps the share sheet closed', async ()
 test('the time spent in the share sheet has no timeout', async () => {
   const services = await openExport();
   services.fileSharing.faults.setMode('hang', 'shareFile');
-  await press('Export as PDF');
+  await pressControl('Export as PDF');
 
   await advanceClock(services, 10 * FILE_TIMEOUT_MS);
 
@@ -103,7 +103,7 @@ test.each(['writeTemporaryFile', 'shareFile'] as const)(
     expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen();
 
     fileSharing.faults.setMode('succeed');
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(fileSharing.sharedFiles).toMatchObject([{ mimeType: 'text/csv' }]);
   },

@@ -1,10 +1,10 @@
-import { press, restartApp } from '../../renderApp';
+import { pressControl, restartApp } from '../../renderApp';
 import { exportCsv, openExport } from './exportFlows';
 
 async function sharePdfOnAndroid() {
   const services = await openExport();
   services.platform = 'android';
-  await press('Export as PDF');
+  await pressControl('Export as PDF');
   return services;
 }
 
@@ -14,7 +14,7 @@ test.each(['shared', 'cancelled'] as const)(
     const { fileSharing } = await openExport();
     fileSharing.result = result;
 
-    await press('Export as PDF');
+    await pressControl('Export as PDF');
 
     expect(fileSharing.sharedFiles).toHaveLength(1);
     expect(fileSharing.temporaryFiles.size).toBe(0);
@@ -30,7 +30,7 @@ test('on Android the file stays for the receiving app', async () => {
 test('on Android the file is removed before the next share', async () => {
   const { fileSharing } = await sharePdfOnAndroid();
 
-  await press('Export');
+  await pressControl('Export');
   await exportCsv();
 
   expect([...fileSharing.temporaryFiles.values()]).toMatchObject([
@@ -50,7 +50,7 @@ test('a failed removal does not stop an export', async () => {
   const { fileSharing } = await openExport();
   fileSharing.faults.setMode('fail', 'removeTemporaryFiles');
 
-  await press('Export as PDF');
+  await pressControl('Export as PDF');
 
   expect(fileSharing.sharedFiles).toHaveLength(1);
 });

@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderHome } from '../../renderApp';
+import { pressControl, renderHome } from '../../renderApp';
 import { querySheet, returnToApp } from './handoffSteps';
 
 test("Home's top bar opens the sheet", async () => {
   await renderHome();
 
-  await press('Create an invoice');
+  await pressControl('Create an invoice');
 
   expect(querySheet()).toBeOnTheScreen();
 });
 
 test("a consumption tax event's detail opens the sheet", async () => {
   await renderHome();
-  await press(/^Final returns, Consumption, Consumption tax/);
+  await pressControl(/^Final returns, Consumption, Consumption tax/);
 
-  await press('Create an invoice');
+  await pressControl('Create an invoice');
 
   expect(querySheet()).toBeOnTheScreen();
 });
@@ -22,7 +22,7 @@ test("a consumption tax event's detail opens the sheet", async () => {
 test("another event's detail has no entry point", async () => {
   await renderHome();
 
-  await press(/^Final returns, Corporate, Corporate tax/);
+  await pressControl(/^Final returns, Corporate, Corporate tax/);
 
   expect(
     screen.queryByRole('button', { name: 'Create an invoice' }),
@@ -31,16 +31,16 @@ test("another event's detail has no entry point", async () => {
 
 test('the Settings row says that the app is not installed, and opens the sheet', async () => {
   await renderHome();
-  await press('Settings');
+  await pressControl('Settings');
 
-  await press('Invoicing app, Not installed');
+  await pressControl('Invoicing app, Not installed');
 
   expect(querySheet()).toBeOnTheScreen();
 });
 
 test('the Settings row notices an installation', async () => {
   const services = await renderHome();
-  await press('Settings');
+  await pressControl('Settings');
 
   services.linkOpener.installInvoiceApp();
   await returnToApp(services);
@@ -54,7 +54,7 @@ test('the Settings row shows no status if the check fails', async () => {
   const services = await renderHome();
   services.linkOpener.faults.setMode('fail');
 
-  await press('Settings');
+  await pressControl('Settings');
 
   expect(
     screen.getByRole('button', { name: 'Invoicing app' }),

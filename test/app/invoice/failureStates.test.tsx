@@ -3,7 +3,12 @@ import {
   CHECK_TIMEOUT_MS,
   OPEN_TIMEOUT_MS,
 } from '../../../src/store/actions/invoiceActions';
-import { advanceClock, getButton, press, renderHome } from '../../renderApp';
+import {
+  advanceClock,
+  getButton,
+  pressControl,
+  renderHome,
+} from '../../renderApp';
 import {
   invoiceUrlMatcher,
   OPEN_APP,
@@ -32,7 +37,7 @@ describe('offline and not installed', () => {
     const services = await renderOfflineSheet();
     services.connectivity.isOnline = true;
 
-    await press('Check again');
+    await pressControl('Check again');
 
     expect(getButton(OPEN_STORE)).toBeOnTheScreen();
   });
@@ -52,7 +57,7 @@ describe('opening failed', () => {
   async function renderFailedSheet() {
     const services = await renderInstalledSheet();
     services.linkOpener.failingUrlPrefixes = ['kijitsu-invoice:'];
-    await press(OPEN_APP);
+    await pressControl(OPEN_APP);
     return services;
   }
 
@@ -66,7 +71,7 @@ describe('opening failed', () => {
     const { linkOpener } = await renderFailedSheet();
     linkOpener.failingUrlPrefixes = [];
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(linkOpener.openedUrls).toEqual([invoiceUrlMatcher]);
   });
@@ -74,7 +79,7 @@ describe('opening failed', () => {
   test('the store can be opened instead', async () => {
     const { linkOpener } = await renderFailedSheet();
 
-    await press(OPEN_STORE);
+    await pressControl(OPEN_STORE);
 
     expect(linkOpener.openedUrls).toEqual([storeAppUrl]);
   });
@@ -82,7 +87,7 @@ describe('opening failed', () => {
   test('an opening that hangs times out', async () => {
     const services = await renderInstalledSheet();
     services.linkOpener.faults.setMode('hang', 'openUrl');
-    await press(OPEN_APP);
+    await pressControl(OPEN_APP);
 
     await advanceClock(services, OPEN_TIMEOUT_MS);
 

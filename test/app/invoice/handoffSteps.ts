@@ -3,7 +3,7 @@ import { parseInvoiceUrl } from '../../../src/domain/invoice/invoiceLink';
 import { getStoreUrls } from '../../../src/domain/invoice/storeUrls';
 import type { FakeServices } from '../../fakes/createFakeServices';
 import {
-  press,
+  pressControl,
   renderHome,
   runAndFlush,
   type AppOptions,
@@ -16,7 +16,7 @@ export const { storeAppUrl, webUrl } = getStoreUrls('ios');
 export const invoiceUrlMatcher = expect.stringMatching(/^kijitsu-invoice:/);
 
 export function openSheet(): Promise<void> {
-  return press('Create an invoice');
+  return pressControl('Create an invoice');
 }
 
 /** Opens the sheet from Home, with the invoicing app installed. */
@@ -35,7 +35,7 @@ export function querySheet() {
 
 /** Confirms the sheet and returns the company data that the invoicing app received. */
 export async function confirmHandoff({ linkOpener }: FakeServices) {
-  await press(OPEN_APP);
+  await pressControl(OPEN_APP);
   return parseInvoiceUrl(linkOpener.openedUrls.at(-1) ?? '')?.issuer;
 }
 

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompany, buildCompanyData } from '../../builders';
-import { press, readSavedData, renderHome, restartApp } from '../../renderApp';
+import {
+  pressControl,
+  readSavedData,
+  renderHome,
+  restartApp,
+} from '../../renderApp';
 import {
   confirmHandoff,
   openSheet,
@@ -51,14 +56,14 @@ describe('the switch', () => {
   test('off passes nothing', async () => {
     const services = await renderInstalledSheet();
 
-    await press(PASS_SWITCH, 'switch');
+    await pressControl(PASS_SWITCH, 'switch');
 
     expect(await confirmHandoff(services)).toBeNull();
   });
 
   test('is remembered after a restart', async () => {
     const services = await renderInstalledSheet();
-    await press(PASS_SWITCH, 'switch');
+    await pressControl(PASS_SWITCH, 'switch');
 
     await restartApp(services);
     await openSheet();
@@ -72,7 +77,7 @@ describe('the switch', () => {
       const services = await renderInstalledSheet();
       services.storage.faults.setMode(mode, 'setMany');
 
-      await press(PASS_SWITCH, 'switch');
+      await pressControl(PASS_SWITCH, 'switch');
 
       expect(await confirmHandoff(services)).toBeNull();
     },
@@ -112,15 +117,15 @@ describe('when Home shows all companies', () => {
       companies: [registeredCompany, secondCompany],
     });
     services.linkOpener.installInvoiceApp();
-    await press(/^Switch company/);
-    await press(/^All companies/, 'radio');
+    await pressControl(/^Switch company/);
+    await pressControl(/^All companies/, 'radio');
     await openSheet();
     return services;
   }
 
   async function chooseSecondCompany() {
-    await press('Change company, Sample KK');
-    await press('Second GK', 'radio');
+    await pressControl('Change company, Sample KK');
+    await pressControl('Second GK', 'radio');
   }
 
   test('the sheet says that one company is passed', async () => {
@@ -144,7 +149,7 @@ describe('when Home shows all companies', () => {
     await renderAllCompaniesSheet();
 
     await chooseSecondCompany();
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(
       screen.getByRole('button', { name: 'Switch company: All companies' }),
@@ -178,7 +183,7 @@ describe('a read-only company', () => {
   test('can turn the switch off', async () => {
     const services = await renderInstalledSheet(options);
 
-    await press(PASS_SWITCH, 'switch');
+    await pressControl(PASS_SWITCH, 'switch');
 
     expect(
       (await readSavedData(services)).settings.passesCompanyToInvoiceApp,

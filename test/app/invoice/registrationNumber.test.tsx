@@ -3,7 +3,7 @@ import { buildCompanyData } from '../../builders';
 import type { FakeServices } from '../../fakes/createFakeServices';
 import { openCompanyForm } from '../../flows';
 import {
-  press,
+  pressControl,
   readSavedData,
   renderHome,
   typeText,
@@ -21,7 +21,7 @@ const FULL_WIDTH_NUMBER = 'ｔ７０００-０１２０-５０００２';
 
 async function renderTypedNumber(text: string, options?: AppOptions) {
   const services = await renderInstalledSheet(options);
-  await press(/^Registration no/);
+  await pressControl(/^Registration no/);
   await typeText(FIELD_LABEL, text);
   return services;
 }
@@ -34,7 +34,7 @@ async function readSavedNumber(services: FakeServices) {
 test('a number typed in the sheet is saved in its normal form', async () => {
   const services = await renderTypedNumber(FULL_WIDTH_NUMBER);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await readSavedNumber(services)).toBe(VALID_NUMBER);
 });
@@ -42,7 +42,7 @@ test('a number typed in the sheet is saved in its normal form', async () => {
 test('a number typed in the sheet is passed', async () => {
   const services = await renderTypedNumber(VALID_NUMBER);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await confirmHandoff(services)).toMatchObject({
     registrationNumber: VALID_NUMBER,
@@ -53,10 +53,10 @@ test('a number typed in the company form is passed', async () => {
   const services = await renderHome();
   services.linkOpener.installInvoiceApp();
   await openCompanyForm();
-  await press(/^More settings/);
+  await pressControl(/^More settings/);
   await typeText(FIELD_LABEL, FULL_WIDTH_NUMBER);
-  await press('Save');
-  await press('Back');
+  await pressControl('Save');
+  await pressControl('Back');
 
   await openSheet();
 
@@ -71,7 +71,7 @@ test.each([
 ])('%s is refused with its cause', async (text, expectedMessage) => {
   const services = await renderTypedNumber(text);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(await readSavedNumber(services)).toBeNull();
@@ -82,7 +82,7 @@ test('an emptied field removes the number', async () => {
     companies: [buildCompanyData({ invoiceRegistrationNumber: VALID_NUMBER })],
   });
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await readSavedNumber(services)).toBeNull();
 });
@@ -91,7 +91,7 @@ test('a failed save is shown and keeps the text', async () => {
   const services = await renderTypedNumber(VALID_NUMBER);
   services.storage.faults.setMode('fail', 'setMany');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue(VALID_NUMBER);
@@ -100,8 +100,8 @@ test('a failed save is shown and keeps the text', async () => {
 test('closing the sheet asks before it discards the text', async () => {
   await renderTypedNumber('T7000');
 
-  await press('Close');
-  await press('Keep editing');
+  await pressControl('Close');
+  await pressControl('Keep editing');
 
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('T7000');
 });
@@ -109,7 +109,7 @@ test('closing the sheet asks before it discards the text', async () => {
 test('a cancelled number is not passed', async () => {
   const services = await renderTypedNumber(VALID_NUMBER);
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(await confirmHandoff(services)).toMatchObject({
     registrationNumber: null,

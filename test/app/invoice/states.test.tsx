@@ -7,7 +7,7 @@ import {
   createTestServices,
   getButton,
   launchApp,
-  press,
+  pressControl,
   renderHome,
   runAndFlush,
 } from '../../renderApp';
@@ -50,7 +50,7 @@ describe('checking', () => {
     const services = await renderHungCheck();
     await advanceClock(services, CHECK_TIMEOUT_MS);
 
-    await press(OPEN_APP);
+    await pressControl(OPEN_APP);
 
     expect(services.linkOpener.openedUrls).toEqual([invoiceUrlMatcher]);
   });
@@ -70,7 +70,7 @@ describe('checking', () => {
     services.linkOpener.faults.setMode('fail', 'canOpenUrl');
     await openSheet();
 
-    await press(OPEN_STORE);
+    await pressControl(OPEN_STORE);
 
     expect(services.linkOpener.openedUrls).toEqual([storeAppUrl]);
   });
@@ -80,7 +80,7 @@ describe('installed', () => {
   test('cancelling opens nothing', async () => {
     const services = await renderInstalledSheet();
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(querySheet()).toBeNull();
     expect(services.linkOpener.openedUrls).toEqual([]);
@@ -89,7 +89,7 @@ describe('installed', () => {
   test('confirming opens the app and closes the sheet', async () => {
     const services = await renderInstalledSheet();
 
-    await press(OPEN_APP);
+    await pressControl(OPEN_APP);
 
     expect(services.linkOpener.openedUrls).toEqual([invoiceUrlMatcher]);
     expect(querySheet()).toBeNull();
@@ -101,7 +101,7 @@ describe('installed', () => {
     services.connectivity.isOnline = false;
     await openSheet();
 
-    await press(OPEN_APP);
+    await pressControl(OPEN_APP);
 
     expect(services.linkOpener.openedUrls).toEqual([invoiceUrlMatcher]);
   });
@@ -110,8 +110,8 @@ describe('installed', () => {
     const { linkOpener } = await renderInstalledSheet();
     linkOpener.faults.setMode('hang', 'openUrl');
 
-    await press(OPEN_APP);
-    await press(OPEN_APP);
+    await pressControl(OPEN_APP);
+    await pressControl(OPEN_APP);
     await runAndFlush(() => linkOpener.faults.completeHungCalls());
 
     expect(linkOpener.openedUrls).toHaveLength(1);
@@ -134,7 +134,7 @@ describe('not installed', () => {
   test('opens the store app with a link that has no company data', async () => {
     const { linkOpener } = await renderMissingSheet();
 
-    await press(OPEN_STORE);
+    await pressControl(OPEN_STORE);
 
     expect(linkOpener.openedUrls).toEqual([storeAppUrl]);
   });
@@ -146,7 +146,7 @@ describe('not installed', () => {
     await launchApp({ ...services, platform: 'android' });
     await openSheet();
 
-    await press('View on Google Play');
+    await pressControl('View on Google Play');
 
     expect(services.linkOpener.openedUrls).toEqual([
       'market://details?id=jp.kijitsu.invoice',
@@ -157,7 +157,7 @@ describe('not installed', () => {
     const { linkOpener } = await renderMissingSheet();
     linkOpener.failingUrlPrefixes = [storeAppUrl];
 
-    await press(OPEN_STORE);
+    await pressControl(OPEN_STORE);
 
     expect(linkOpener.openedUrls).toEqual([webUrl]);
   });
@@ -166,7 +166,7 @@ describe('not installed', () => {
     const { linkOpener } = await renderMissingSheet();
     linkOpener.faults.setMode('fail', 'openUrl');
 
-    await press(OPEN_STORE);
+    await pressControl(OPEN_STORE);
 
     expect(
       screen.getByText(/search the App Store for “キジツ 請求書”/),
@@ -176,26 +176,26 @@ describe('not installed', () => {
   test('a double tap opens the store once', async () => {
     const { linkOpener } = await renderMissingSheet();
 
-    await press(OPEN_STORE);
-    await press(OPEN_STORE);
+    await pressControl(OPEN_STORE);
+    await pressControl(OPEN_STORE);
 
     expect(linkOpener.openedUrls).toHaveLength(1);
   });
 
   test('back from the store without the app, the store can be opened again', async () => {
     const services = await renderMissingSheet();
-    await press(OPEN_STORE);
+    await pressControl(OPEN_STORE);
     await advanceClock(services, 5000);
     await returnToApp(services);
 
-    await press(OPEN_STORE);
+    await pressControl(OPEN_STORE);
 
     expect(services.linkOpener.openedUrls).toEqual([storeAppUrl, storeAppUrl]);
   });
 
   test('back from the store with the app, the sheet notices and waits for the user', async () => {
     const services = await renderMissingSheet();
-    await press(OPEN_STORE);
+    await pressControl(OPEN_STORE);
 
     services.linkOpener.installInvoiceApp();
     await returnToApp(services);
@@ -206,12 +206,12 @@ describe('not installed', () => {
 
   test('a download that finishes after the return lets the user continue', async () => {
     const services = await renderMissingSheet();
-    await press(OPEN_STORE);
+    await pressControl(OPEN_STORE);
     await returnToApp(services);
 
     services.linkOpener.installInvoiceApp();
     await advanceClock(services, POLL_INTERVAL_MS);
-    await press('Continue to the app');
+    await pressControl('Continue to the app');
 
     expect(services.linkOpener.openedUrls).toEqual([
       storeAppUrl,

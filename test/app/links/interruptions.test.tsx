@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { HOME_URL, PAYWALL_URL } from '../../../src/domain/links/appLinks';
 import { createCompanyThroughOnboarding, openCompanyForm } from '../../flows';
-import { press, readSavedData, renderApp, typeText } from '../../renderApp';
+import {
+  pressControl,
+  readSavedData,
+  renderApp,
+  typeText,
+} from '../../renderApp';
 import { querySheet, renderInstalledSheet } from '../invoice/handoffSteps';
 import {
   EVENT_URL,
@@ -39,7 +44,7 @@ describe('during onboarding', () => {
 describe('over a sheet', () => {
   async function sendOverTypedNumber() {
     const services = await renderInstalledSheet(TWO_COMPANIES);
-    await press(/^Registration no/);
+    await pressControl(/^Registration no/);
     await typeText(/^Invoice registration number/, 'T7000');
     await sendUrl(services, EVENT_URL);
   }
@@ -49,7 +54,7 @@ describe('over a sheet', () => {
 
     await sendUrl(services, EVENT_URL);
     expect(queryLinkedEvent()).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
 
     expect(querySheet()).toBeNull();
   });
@@ -57,7 +62,7 @@ describe('over a sheet', () => {
   test('typed text can be kept', async () => {
     await sendOverTypedNumber();
 
-    await press('Keep editing');
+    await pressControl('Keep editing');
 
     expect(screen.getByDisplayValue('T7000')).toBeOnTheScreen();
   });
@@ -65,7 +70,7 @@ describe('over a sheet', () => {
   test('the event opens once typed text is discarded', async () => {
     await sendOverTypedNumber();
 
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(queryLinkedEvent()).toBeOnTheScreen();
   });
@@ -82,9 +87,9 @@ describe('over a form with unsaved input', () => {
   test('keeping the input stays on the form, for the same company', async () => {
     await sendOverEditedForm();
 
-    await press('Keep editing');
-    await press('Save');
-    await press('Back');
+    await pressControl('Keep editing');
+    await pressControl('Save');
+    await pressControl('Back');
 
     expectHome('Renamed KK');
   });
@@ -92,9 +97,9 @@ describe('over a form with unsaved input', () => {
   test("discarding it opens the event, with its company's Home behind", async () => {
     await sendOverEditedForm();
 
-    await press('Discard');
+    await pressControl('Discard');
     expect(queryLinkedEvent()).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
 
     expectHome('Second GK');
   });
@@ -102,7 +107,7 @@ describe('over a form with unsaved input', () => {
 
 test('a memo that is being typed is saved when a link replaces its screen', async () => {
   const services = await renderApp(TWO_COMPANIES);
-  await press(/^Final returns, Consumption, Consumption tax/);
+  await pressControl(/^Final returns, Consumption, Consumption tax/);
   await typeText('Memo', 'Receipt 42');
 
   await sendUrl(services, EVENT_URL);
@@ -113,12 +118,12 @@ test('a memo that is being typed is saved when a link replaces its screen', asyn
 
 test("the simulator's input outlives a link", async () => {
   const services = await renderApp(TWO_COMPANIES);
-  await press('Simulator', 'tab');
+  await pressControl('Simulator', 'tab');
   await typeText('Taxable income', '123');
 
   await sendUrl(services, EVENT_URL);
-  await press('Back');
-  await press('Simulator', 'tab');
+  await pressControl('Back');
+  await pressControl('Simulator', 'tab');
 
   expect(screen.getByLabelText('Taxable income')).toHaveDisplayValue('123');
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, readSavedData, renderHome } from '../../renderApp';
+import { pressControl, readSavedData, renderHome } from '../../renderApp';
 import { confirmHandoff } from '../invoice/handoffSteps';
 import { expectHome, sendUrl, startCold } from './linkSteps';
 
@@ -9,8 +9,8 @@ const TOAST_TEXT = 'Invoice created';
 async function handOffFromSettings() {
   const services = await renderHome();
   services.linkOpener.installInvoiceApp();
-  await press('Settings');
-  await press(/^Invoicing app/);
+  await pressControl('Settings');
+  await pressControl(/^Invoicing app/);
   await confirmHandoff(services);
   return services;
 }

@@ -8,7 +8,7 @@ import { buildCompanyData } from '../../builders';
 import {
   createTestServices,
   launchApp,
-  press,
+  pressControl,
   renderApp,
 } from '../../renderApp';
 import {
@@ -35,7 +35,7 @@ describe.each([
   test("behind the event is its company's Home", async () => {
     await startWithUrl(EVENT_URL);
 
-    await press('Back');
+    await pressControl('Back');
 
     expectHome('Second GK');
   });
@@ -70,10 +70,10 @@ describe.each([
 
 test('Home is behind the event, whichever tab was open', async () => {
   const services = await renderApp(TWO_COMPANIES);
-  await press('Calendar', 'tab');
+  await pressControl('Calendar', 'tab');
 
   await sendUrl(services, EVENT_URL);
-  await press('Back');
+  await pressControl('Back');
 
   expectHome('Second GK');
 });
@@ -82,14 +82,14 @@ test('a repeated link opens one Event detail', async () => {
   const services = await startWarm(EVENT_URL);
 
   await sendUrl(services, EVENT_URL);
-  await press('Back');
+  await pressControl('Back');
 
   expectHome('Second GK');
 });
 
 test('the home link closes the screens above the tabs', async () => {
   const services = await renderApp(TWO_COMPANIES);
-  await press('Settings');
+  await pressControl('Settings');
 
   await sendUrl(services, HOME_URL);
 
@@ -98,7 +98,7 @@ test('the home link closes the screens above the tabs', async () => {
 
 test('the home link leaves another tab every time', async () => {
   const services = await startWarm(HOME_URL);
-  await press('Calendar', 'tab');
+  await pressControl('Calendar', 'tab');
 
   await sendUrl(services, HOME_URL);
 

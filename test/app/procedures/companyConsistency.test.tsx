@@ -1,22 +1,22 @@
 import { screen } from '@testing-library/react-native';
 import { openCompanyForm } from '../../flows';
 import { buildLastSeparation } from '../../procedureBuilders';
-import { press, readCompanyData } from '../../renderApp';
+import { pressControl, readCompanyData } from '../../renderApp';
 import { listFilings, NOBODY_PAID, openProcedures, pickDate } from './steps';
 
 const OFFER = 'Update the company to match';
 
 async function fillFirstHire(date = '2027-01-18') {
   const services = await openProcedures({ hasEmployees: false });
-  await press('Hire');
+  await pressControl('Hire');
   await pickDate('Start date', date);
   return services;
 }
 
 async function openSavedFirstHire() {
   const services = await fillFirstHire();
-  await press('Add 5 deadlines');
-  await press(/^Hire, /);
+  await pressControl('Add 5 deadlines');
+  await pressControl(/^Hire, /);
   return services;
 }
 
@@ -24,7 +24,7 @@ test('a first hire changes the profile from its date by default', async () => {
   const services = await fillFirstHire();
   expect(screen.getByText('Directors only → Employees too')).toBeOnTheScreen();
 
-  await press('Add 5 deadlines');
+  await pressControl('Add 5 deadlines');
 
   expect((await readCompanyData(services)).company).toMatchObject({
     hasEmployees: true,
@@ -35,7 +35,7 @@ test('a first hire changes the profile from its date by default', async () => {
 test('the offer lists the recurring deadlines that it adds', async () => {
   await fillFirstHire();
 
-  await press('See which deadlines change');
+  await pressControl('See which deadlines change');
 
   expect(screen.getByText(/^12 Jul 2027/)).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ test('the offer lists the recurring deadlines that it adds', async () => {
 test('a first hire on 10 May creates no annual labour declaration for that July', async () => {
   const services = await fillFirstHire('2027-05-10');
 
-  await press('Add 5 deadlines');
+  await pressControl('Add 5 deadlines');
 
   const { company, events } = await readCompanyData(services);
   expect(company.hasEmployees).toBe(true);
@@ -54,12 +54,12 @@ test('a first hire on 10 May creates no annual labour declaration for that July'
 
 test('a declined change can be made later from the procedure', async () => {
   const services = await fillFirstHire();
-  await press(OFFER, 'switch');
-  await press('Add 5 deadlines');
+  await pressControl(OFFER, 'switch');
+  await pressControl('Add 5 deadlines');
   expect((await readCompanyData(services)).company.hasEmployees).toBe(false);
 
-  await press(/^Hire, /);
-  await press('Update the company');
+  await pressControl(/^Hire, /);
+  await pressControl('Update the company');
 
   expect((await readCompanyData(services)).company.hasEmployees).toBe(true);
 });
@@ -67,9 +67,9 @@ test('a declined change can be made later from the procedure', async () => {
 test('a new date for the first hire moves the profile change', async () => {
   const services = await openSavedFirstHire();
 
-  await press('Edit procedure');
+  await pressControl('Edit procedure');
   await pickDate('Start date', '2027-01-25');
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     (await readCompanyData(services)).company.profileHistory,
@@ -79,9 +79,9 @@ test('a new date for the first hire moves the profile change', async () => {
 test('deleting the first hire reverts the profile change', async () => {
   const services = await openSavedFirstHire();
 
-  await press('Delete this procedure');
+  await pressControl('Delete this procedure');
   expect(screen.getByText('Employees too → Directors only')).toBeOnTheScreen();
-  await press('Delete');
+  await pressControl('Delete');
 
   expect((await readCompanyData(services)).company).toMatchObject({
     hasEmployees: false,
@@ -91,8 +91,8 @@ test('deleting the first hire reverts the profile change', async () => {
 
 test('an option follows the date to the other side of a profile change', async () => {
   await fillFirstHire();
-  await press('Add 5 deadlines');
-  await press('Hire');
+  await pressControl('Add 5 deadlines');
+  await pressControl('Hire');
   await pickDate('Start date', '2027-01-25');
   expect(
     screen.getByRole('switch', { name: 'First employee' }),
@@ -105,11 +105,11 @@ test('an option follows the date to the other side of a profile change', async (
 
 test('the last employee’s separation changes the profile from the next day', async () => {
   const services = await openProcedures();
-  await press('Leaver');
+  await pressControl('Leaver');
   await pickDate('Leaving date', '2027-01-31');
 
-  await press('Last employee', 'switch');
-  await press('Add 6 deadlines');
+  await pressControl('Last employee', 'switch');
+  await pressControl('Add 6 deadlines');
 
   expect((await readCompanyData(services)).company).toMatchObject({
     hasEmployees: false,
@@ -121,11 +121,11 @@ test('switching to "Directors only" keeps the last employee’s open filings', a
   const services = await openProcedures({
     procedures: [buildLastSeparation('2027-01-08')],
   });
-  await press('Home', 'tab');
+  await pressControl('Home', 'tab');
   await openCompanyForm();
 
-  await press('Directors only', 'radio');
-  await press('Save');
+  await pressControl('Directors only', 'radio');
+  await pressControl('Save');
 
   const { company, events } = await readCompanyData(services);
   expect(company.hasEmployees).toBe(false);
@@ -138,10 +138,10 @@ test('switching to "Directors only" keeps the last employee’s open filings', a
 
 test('a directors-only company gets the employee questions only on request', async () => {
   await openProcedures({ hasEmployees: false });
-  await press('Leaver');
+  await pressControl('Leaver');
   expect(screen.queryByText('In employment insurance')).toBeNull();
 
-  await press(/^Questions about employees/);
+  await pressControl(/^Questions about employees/);
 
   expect(screen.getByText('In employment insurance')).toBeOnTheScreen();
 });
@@ -149,9 +149,9 @@ test('a directors-only company gets the employee questions only on request', asy
 test('the start of pay makes the other procedures available', async () => {
   await openProcedures({ ...NOBODY_PAID, hasEmployees: false });
 
-  await press('Start of pay');
+  await pressControl('Start of pay');
   await pickDate('Start date', '2027-01-18');
-  await press('Add 2 deadlines');
+  await pressControl('Add 2 deadlines');
 
   expect(screen.getByRole('button', { name: 'Bonus' })).toBeOnTheScreen();
 });
@@ -159,7 +159,7 @@ test('the start of pay makes the other procedures available', async () => {
 test('a hire where nobody was paid includes the filings of the start of pay', async () => {
   await openProcedures({ ...NOBODY_PAID, hasEmployees: false });
 
-  await press('Hire');
+  await pressControl('Hire');
   await pickDate('Start date', '2027-01-18');
 
   expect(listFilings()).toEqual(
@@ -172,20 +172,20 @@ test('a hire where nobody was paid includes the filings of the start of pay', as
 
 test('a first hire at a company that already has employees says so', async () => {
   await openProcedures();
-  await press('Hire');
+  await pressControl('Hire');
   await pickDate('Start date', '2027-01-18');
 
-  await press('First employee', 'switch');
+  await pressControl('First employee', 'switch');
 
   expect(screen.getByText(/had employees before this date/)).toBeOnTheScreen();
 });
 
 test('deleting a first hire with a done filing keeps the employees by default', async () => {
   const services = await openSavedFirstHire();
-  await press(/Social insurance enrolment/, 'checkbox');
+  await pressControl(/Social insurance enrolment/, 'checkbox');
 
-  await press('Delete this procedure');
-  await press('Delete');
+  await pressControl('Delete this procedure');
+  await pressControl('Delete');
 
   const { company, procedures } = await readCompanyData(services);
   expect(procedures).toEqual([]);

@@ -4,14 +4,14 @@ import {
   DIRECTORS,
   saveProcedures,
 } from '../../procedureBuilders';
-import { press, readSavedData } from '../../renderApp';
+import { pressControl, readSavedData } from '../../renderApp';
 import { listFilings, openProceduresWith, pickDate } from './steps';
 
 async function fillDirectorHire() {
   const services = await openProceduresWith(DIRECTORS);
-  await press('Hire');
+  await pressControl('Hire');
   await pickDate('Start date', '2027-01-18');
-  await press('Joins as a director', 'switch');
+  await pressControl('Joins as a director', 'switch');
   return services;
 }
 
@@ -24,7 +24,7 @@ test('a director gets only the social insurance filing', async () => {
 test('a director leaves the company without employees', async () => {
   const services = await fillDirectorHire();
 
-  await press('Add 1 deadline');
+  await pressControl('Add 1 deadline');
 
   const { companies } = await readSavedData(services);
   expect(companies[0]?.company).toEqual(DIRECTORS.company);
@@ -32,11 +32,11 @@ test('a director leaves the company without employees', async () => {
 
 test('a saved director can be corrected to an employee', async () => {
   await fillDirectorHire();
-  await press('Add 1 deadline');
-  await press(/^Hire, /);
-  await press('Edit procedure');
+  await pressControl('Add 1 deadline');
+  await pressControl(/^Hire, /);
+  await pressControl('Edit procedure');
 
-  await press('Joins as a director', 'switch');
+  await pressControl('Joins as a director', 'switch');
 
   expect(listFilings()).toHaveLength(5);
 });
@@ -45,7 +45,7 @@ test('a hire before the first one says that the registration moves', async () =>
   await openProceduresWith(
     saveProcedures(DIRECTORS, buildFirstHire('2027-02-01')),
   );
-  await press('Hire');
+  await pressControl('Hire');
 
   await pickDate('Start date', '2027-01-18');
 

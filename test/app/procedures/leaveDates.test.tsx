@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { press } from '../../renderApp';
+import { pressControl } from '../../renderApp';
 import { openProcedures, pickDate } from './steps';
 
 async function fillFirstDay() {
   await openProcedures();
-  await press('Parental leave');
-  await press(/^Maternity leave/);
+  await pressControl('Parental leave');
+  await pressControl(/^Maternity leave/);
   await pickDate('First day of leave', '2027-01-20');
 }
 

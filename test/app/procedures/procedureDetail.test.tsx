@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompanyData, getEvent, withEventFields } from '../../builders';
 import { buildProcedure, INSURED } from '../../procedureBuilders';
-import { press, readCompanyData, typeText } from '../../renderApp';
+import { pressControl, readCompanyData, typeText } from '../../renderApp';
 import { openProcedures, openProceduresWith, pickDate } from './steps';
 
 const HIRE = buildProcedure('hire', '2027-01-08', {
@@ -11,16 +11,16 @@ const HIRE = buildProcedure('hire', '2027-01-08', {
 
 async function openHire() {
   const services = await openProcedures({ procedures: [HIRE] });
-  await press(/^Hire · Sato/);
+  await pressControl(/^Hire · Sato/);
   return services;
 }
 
 test('ticking every filing finishes the procedure', async () => {
   await openHire();
 
-  await press(/Social insurance enrolment/, 'checkbox');
-  await press(/Employment insurance enrolment/, 'checkbox');
-  await press('Back');
+  await pressControl(/Social insurance enrolment/, 'checkbox');
+  await pressControl(/Employment insurance enrolment/, 'checkbox');
+  await pressControl('Back');
 
   expect(screen.getByText('2/2 done')).toBeOnTheScreen();
   expect(screen.queryByText('In progress')).toBeNull();
@@ -31,7 +31,7 @@ test('a late filing is overdue and says what to do now', async () => {
     procedures: [buildProcedure('bonus', '2026-12-25', { isPaid: true })],
   });
 
-  await press(/^Bonus, /);
+  await pressControl(/^Bonus, /);
 
   expect(screen.getByText('Overdue 7 days')).toBeOnTheScreen();
   expect(
@@ -48,11 +48,11 @@ test('a tick and a memo survive a date change', async () => {
   const services = await openProceduresWith(
     withEventFields(data, 'hire:social_enrolment', { memo: 'Receipt 42' }),
   );
-  await press(/^Hire · Sato/);
+  await pressControl(/^Hire · Sato/);
 
-  await press('Edit procedure');
+  await pressControl('Edit procedure');
   await pickDate('Start date', '2027-01-18');
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     getEvent(await readCompanyData(services), 'social_enrolment'),
@@ -65,11 +65,11 @@ test('a tick and a memo survive a date change', async () => {
 
 test('a procedure more than five years old stays editable', async () => {
   await openProcedures({ procedures: [{ ...HIRE, date: '2020-04-01' }] });
-  await press(/^Hire · Sato/);
+  await pressControl(/^Hire · Sato/);
 
-  await press('Edit procedure');
+  await pressControl('Edit procedure');
   await typeText('Name (optional)', 'Saito');
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     screen.getByRole('heading', { name: 'Hire · Saito' }),
@@ -79,8 +79,8 @@ test('a procedure more than five years old stays editable', async () => {
 test('a cancelled deletion keeps the procedure', async () => {
   const services = await openHire();
 
-  await press('Delete this procedure');
-  await press('Cancel');
+  await pressControl('Delete this procedure');
+  await pressControl('Cancel');
 
   expect((await readCompanyData(services)).procedures).toEqual([HIRE]);
 });
@@ -88,8 +88,8 @@ test('a cancelled deletion keeps the procedure', async () => {
 test('a confirmed deletion removes the procedure’s events', async () => {
   const services = await openHire();
 
-  await press('Delete this procedure');
-  await press('Delete');
+  await pressControl('Delete this procedure');
+  await pressControl('Delete');
 
   const { events } = await readCompanyData(services);
   expect(events.filter(event => event.procedureId !== null)).toEqual([]);
@@ -97,12 +97,12 @@ test('a confirmed deletion removes the procedure’s events', async () => {
 
 test('a deletion that began at an event’s detail returns to the tabs', async () => {
   await openProcedures({ procedures: [HIRE] });
-  await press('Home', 'tab');
-  await press(/^Social insurance enrolment, /);
-  await press(/procedure/i);
+  await pressControl('Home', 'tab');
+  await pressControl(/^Social insurance enrolment, /);
+  await pressControl(/procedure/i);
 
-  await press('Delete this procedure');
-  await press('Delete');
+  await pressControl('Delete this procedure');
+  await pressControl('Delete');
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
@@ -111,8 +111,8 @@ test('a failed deletion is reported and keeps the procedure', async () => {
   const services = await openHire();
   services.storage.faults.setMode('fail', 'setMany');
 
-  await press('Delete this procedure');
-  await press('Delete');
+  await pressControl('Delete this procedure');
+  await pressControl('Delete');
 
   expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
   expect(

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { press, readCompanyData, typeText } from '../../renderApp';
+import { pressControl, readCompanyData, typeText } from '../../renderApp';
 import { listFilings, openProcedures, pickDate } from './steps';
 
 async function fillSeparation() {
-  await press('Leaver');
+  await pressControl('Leaver');
   await typeText('Name (optional)', 'Tanaka');
   await pickDate('Leaving date', '2027-01-31');
 }
 
 async function openGroupedForm(tile: string, choice: RegExp) {
   const services = await openProcedures();
-  await press(tile);
-  await press(choice);
+  await pressControl(tile);
+  await pressControl(choice);
   return services;
 }
 
@@ -32,7 +32,7 @@ test('a switch that is turned off removes its filing', async () => {
   await openProcedures();
   await fillSeparation();
 
-  await press('In employment insurance', 'switch');
+  await pressControl('In employment insurance', 'switch');
 
   expect(listFilings()).toEqual([
     'Fri 5 Feb, Social insurance leaver report',
@@ -45,8 +45,8 @@ test('a saved filing appears on Home with the person’s name', async () => {
   await openProcedures({ doneBefore: '2027-02-02' });
   await fillSeparation();
 
-  await press('Add 4 deadlines');
-  await press('Home', 'tab');
+  await pressControl('Add 4 deadlines');
+  await pressControl('Home', 'tab');
 
   expect(
     screen.getByRole('button', {
@@ -60,7 +60,7 @@ test('a failed save is reported and keeps the input', async () => {
   await fillSeparation();
   services.storage.faults.setMode('fail', 'setMany');
 
-  await press('Add 4 deadlines');
+  await pressControl('Add 4 deadlines');
 
   expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Tanaka')).toBeOnTheScreen();
@@ -70,7 +70,7 @@ test('going back with input asks first', async () => {
   await openProcedures();
   await fillSeparation();
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -79,14 +79,14 @@ test('two hires on one day stay separate', async () => {
   await openProcedures();
 
   for (const name of ['Sato', 'Suzuki']) {
-    await press('Hire');
+    await pressControl('Hire');
     await typeText('Name (optional)', name);
     await pickDate('Start date', '2027-01-18');
-    await press('Add 2 deadlines');
+    await pressControl('Add 2 deadlines');
   }
-  await press(/^Hire · Sato/);
-  await press(/Social insurance enrolment/, 'checkbox');
-  await press('Back');
+  await pressControl(/^Hire · Sato/);
+  await pressControl(/Social insurance enrolment/, 'checkbox');
+  await pressControl('Back');
 
   expect(
     screen.getByRole('button', { name: /^Hire · Sato.*1\/2/ }),
@@ -98,7 +98,7 @@ test('two hires on one day stay separate', async () => {
 
 test('a filing that is already late shows as overdue, with what to do now', async () => {
   await openProcedures();
-  await press('Leaver');
+  await pressControl('Leaver');
 
   await pickDate('Leaving date', '2027-01-02');
 
@@ -110,11 +110,11 @@ test('a filing that is already late shows as overdue, with what to do now', asyn
 
 test('answers that give no filing are explained and cannot be saved', async () => {
   await openProcedures();
-  await press('Hire');
+  await pressControl('Hire');
   await pickDate('Start date', '2027-01-18');
 
-  await press('Joins health insurance and pension', 'switch');
-  await press('Joins employment insurance', 'switch');
+  await pressControl('Joins health insurance and pension', 'switch');
+  await pressControl('Joins employment insurance', 'switch');
 
   expect(screen.getByText(/^These answers need no filing/)).toBeOnTheScreen();
   expect(
@@ -127,8 +127,8 @@ test('a custom deadline is saved with its title, category and date', async () =>
 
   await typeText('Title', ' Health check ');
   await pickDate('Due date', '2027-01-31');
-  await press('Labour', 'radio');
-  await press('Add 1 deadline');
+  await pressControl('Labour', 'radio');
+  await pressControl('Add 1 deadline');
 
   expect((await readCompanyData(services)).procedures).toMatchObject([
     { title: 'Health check', category: 'labour', date: '2027-01-31' },
@@ -137,10 +137,10 @@ test('a custom deadline is saved with its title, category and date', async () =>
 
 test('the chosen age decides the filing', async () => {
   await openProcedures();
-  await press('Key birthday');
+  await pressControl('Key birthday');
   await pickDate('Birthday', '2027-01-18');
 
-  await press('75', 'radio');
+  await pressControl('75', 'radio');
 
   expect(listFilings()).toEqual([expect.stringMatching(/^Fri 22 Jan, /)]);
 });
@@ -148,9 +148,9 @@ test('the chosen age decides the filing', async () => {
 describe('bad input', () => {
   test('a missing date gets a message on saving', async () => {
     await openProcedures();
-    await press('Bonus');
+    await pressControl('Bonus');
 
-    await press('Add deadlines');
+    await pressControl('Add deadlines');
 
     expect(screen.getByText('Choose a date for this')).toBeOnTheScreen();
   });
@@ -170,7 +170,7 @@ describe('bad input', () => {
     await openGroupedForm('Other', /^Custom deadline/);
     await pickDate('Due date', '2027-01-29');
 
-    await press('Add 1 deadline');
+    await pressControl('Add 1 deadline');
 
     expect(screen.getByText('Enter a title')).toBeOnTheScreen();
     expect(screen.getByText('Fri 29 Jan 2027')).toBeOnTheScreen();
@@ -181,7 +181,7 @@ describe('bad input', () => {
     await fillSeparation();
 
     await typeText('Name (optional)', 'あ'.repeat(41));
-    await press('Add 4 deadlines');
+    await pressControl('Add 4 deadlines');
 
     expect(screen.getByText('Use 40 characters or fewer')).toBeOnTheScreen();
     expect((await readCompanyData(services)).procedures).toEqual([]);
@@ -189,7 +189,7 @@ describe('bad input', () => {
 
   test('a date more than five years away gets a message', async () => {
     await openProcedures();
-    await press('Bonus');
+    await pressControl('Bonus');
 
     await pickDate('Pay day', '2032-01-12');
 

@@ -6,7 +6,7 @@ import {
   buildProcedure,
   INSURED,
 } from '../../procedureBuilders';
-import { press, renderApp } from '../../renderApp';
+import { pressControl, renderApp } from '../../renderApp';
 import { NOBODY_PAID, openProcedures } from './steps';
 
 test('without procedures, the tab explains the idea', async () => {
@@ -26,8 +26,8 @@ test.each([
 ])('"%s" offers "%s"', async (tile, choice, expectedTitle) => {
   await openProcedures();
 
-  await press(tile);
-  await press(new RegExp(`^${choice},`));
+  await pressControl(tile);
+  await pressControl(new RegExp(`^${choice},`));
 
   expect(
     screen.getByRole('heading', { name: expectedTitle }),
@@ -46,7 +46,7 @@ test('a directors-only company is offered maternity leave but no childcare leave
 test('a directors-only company is not offered a work injury', async () => {
   await openProcedures({ hasEmployees: false });
 
-  await press('Other');
+  await pressControl('Other');
 
   expect(screen.getByText('Custom deadline')).toBeOnTheScreen();
   expect(screen.queryByText('Work injury')).toBeNull();
@@ -105,7 +105,7 @@ test('a pay change past its target never reads "Overdue"', async () => {
   expect(screen.getByText('Past target')).toBeOnTheScreen();
   expect(screen.queryByText(/Overdue/)).toBeNull();
 
-  await press(/^Pay change, .* 2026/);
+  await pressControl(/^Pay change, .* 2026/);
 
   expect(screen.getByText('Past target')).toBeOnTheScreen();
   expect(screen.queryByText(/Overdue/)).toBeNull();
@@ -116,10 +116,10 @@ test('a tile of a read-only company opens no form', async () => {
     companies: [buildCompanyData(), buildCompanyData({ id: 'company-2' })],
     device: { lastCompanyId: 'company-2' },
   });
-  await press('Procedures', 'tab');
+  await pressControl('Procedures', 'tab');
   expect(screen.getByText('Read-only')).toBeOnTheScreen();
 
-  await press('Hire');
+  await pressControl('Hire');
 
   expect(screen.queryByText('Record a hire')).toBeNull();
 });

@@ -10,7 +10,7 @@ import {
   type CompanyDataOptions,
 } from '../../builders';
 import type { FakeServices } from '../../fakes/createFakeServices';
-import { press, renderApp } from '../../renderApp';
+import { pressControl, renderApp } from '../../renderApp';
 
 export const NOBODY_PAID = {
   hasPaidDirector: false,
@@ -22,7 +22,7 @@ export async function openProceduresWith(
   companyData: CompanyData,
 ): Promise<FakeServices> {
   const services = await renderApp({ companies: [companyData] });
-  await press('Procedures', 'tab');
+  await pressControl('Procedures', 'tab');
   return services;
 }
 
@@ -41,18 +41,18 @@ export async function pickDate(
   date: IsoDate,
   shownDate = TODAY,
 ): Promise<void> {
-  await press(new RegExp(`^${label},`));
+  await pressControl(new RegExp(`^${label},`));
   const offset = getMonth(date) - getMonth(shownDate);
   const direction = offset < 0 ? 'Previous' : 'Next';
   const monthCount = Math.abs(offset);
   for (let index = 0; index < Math.floor(monthCount / 12); index++) {
-    await press(`${direction} year`);
+    await pressControl(`${direction} year`);
   }
   for (let index = 0; index < monthCount % 12; index++) {
-    await press(`${direction} month`);
+    await pressControl(`${direction} month`);
   }
   const dateText = formatDate(getTranslator('en'), date, 'mediumWithYear');
-  await press(new RegExp(`^${dateText}`), 'radio');
+  await pressControl(new RegExp(`^${dateText}`), 'radio');
 }
 
 /** The date and the title of each row in the form's live list. */

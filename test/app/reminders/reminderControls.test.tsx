@@ -18,7 +18,7 @@ import {
   setUpJapanTimeZone,
   startProStore,
 } from '../../reconcilerSetup';
-import { advanceClock, press, readSavedData } from '../../renderApp';
+import { advanceClock, pressControl, readSavedData } from '../../renderApp';
 
 setUpJapanTimeZone();
 
@@ -44,7 +44,7 @@ describe('Event detail', () => {
     const services = await renderProApp();
     await openEventDetail(services, report);
 
-    await press('D-7', 'checkbox');
+    await pressControl('D-7', 'checkbox');
 
     const otherEvent = getEvent(company, 'salary_payment_report', '2026');
     expect(listPendingOffsets(services, report)).toEqual([14, 3, 1]);
@@ -55,7 +55,7 @@ describe('Event detail', () => {
     const services = await openWithRemindersOff();
     services.reminders.permissionState = 'undetermined';
 
-    await press('D-7', 'checkbox');
+    await pressControl('D-7', 'checkbox');
 
     expect(services.reminders.permissionRequestCount).toBe(1);
     expect(listPendingOffsets(services, report)).toEqual([7]);
@@ -65,8 +65,8 @@ describe('Event detail', () => {
     const services = await openWithRemindersOff();
     services.reminders.permissionState = 'denied';
 
-    await press('D-7', 'checkbox');
-    await press("Open the phone's settings");
+    await pressControl('D-7', 'checkbox');
+    await pressControl("Open the phone's settings");
 
     expect(getChip('D-7')).not.toBeChecked();
     expect(await readSavedOffsets(services)).toBeNull();
@@ -80,7 +80,7 @@ describe('Event detail', () => {
       services.reminders.permissionState = 'undetermined';
       services.reminders.faults.setMode('fail', method);
 
-      await press('D-7', 'checkbox');
+      await pressControl('D-7', 'checkbox');
 
       expect(getChip('D-7')).not.toBeChecked();
       expect(await readSavedOffsets(services)).toBeNull();
@@ -92,7 +92,7 @@ describe('Event detail', () => {
     const services = await openWithRemindersOff();
     services.reminders.faults.setMode('hang', 'scheduleReminder');
 
-    await press('D-7', 'checkbox');
+    await pressControl('D-7', 'checkbox');
     expect(getChip('D-7')).toBeChecked();
 
     await advanceClock(services, DEVICE_TIMEOUT_MS);
@@ -115,8 +115,8 @@ describe('Event detail', () => {
     const services = await renderProApp({ isPro: false });
     await openEventDetail(services, report);
 
-    await press('D-7', 'checkbox');
-    await press(/¥/);
+    await pressControl('D-7', 'checkbox');
+    await pressControl(/¥/);
 
     expect(listPendingOffsets(services, report)).toEqual([14, 7, 3, 1]);
   });
@@ -125,9 +125,9 @@ describe('Event detail', () => {
 describe('Settings', () => {
   test('a default offset applies to every event', async () => {
     const services = await renderProApp();
-    await press('Settings');
+    await pressControl('Settings');
 
-    await press('D-14', 'checkbox');
+    await pressControl('D-14', 'checkbox');
 
     expect(listPendingOffsets(services, report)).toEqual([7, 3, 1]);
   });
@@ -138,12 +138,12 @@ describe('Settings', () => {
       const services = await createProServices();
       services.platform = platform;
       await launchAndReconcile(services);
-      await press('Settings');
+      await pressControl('Settings');
 
-      await press(/^Reminder time/);
-      await press('18:00', 'radio');
+      await pressControl(/^Reminder time/);
+      await pressControl('18:00', 'radio');
       if (platform === 'ios') {
-        await press('Save');
+        await pressControl('Save');
       }
 
       const hours = services.reminders
@@ -158,7 +158,7 @@ describe('Settings', () => {
     const services = await createProServices();
     services.reminders.permissionState = 'denied';
     await launchAndReconcile(services);
-    await press('Settings');
+    await pressControl('Settings');
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
 
     services.reminders.permissionState = 'granted';
@@ -172,10 +172,10 @@ describe('Settings', () => {
     const services = await createProServices();
     services.reminders.permissionState = 'undetermined';
     await launchAndReconcile(services);
-    await press('Settings');
+    await pressControl('Settings');
     expect(services.reminders.permissionRequestCount).toBe(0);
 
-    await press('Allow notifications');
+    await pressControl('Allow notifications');
 
     expect(listPendingOffsets(services, report)).toEqual([14, 7, 3, 1]);
   });
@@ -184,10 +184,10 @@ describe('Settings', () => {
     const services = await createProServices();
     services.reminders.faults.setMode('fail', 'scheduleReminder');
     await launchAndReconcile(services);
-    await press('Settings');
+    await pressControl('Settings');
     services.reminders.faults.setMode('succeed');
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.queryByText("Reminders aren't up to date")).toBeNull();
     expect(listPendingOffsets(services, report)).toEqual([14, 7, 3, 1]);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildSimulationRun } from '../../buildSimulationRun';
 import {
-  press,
+  pressControl,
   readSavedData,
   restartApp,
   resumeOn,
@@ -24,7 +24,7 @@ test('the confirmation repeats the amounts', async () => {
   await openSimulator();
   await typeSampleAmounts();
 
-  await press(SUBMIT_LABEL);
+  await pressControl(SUBMIT_LABEL);
 
   expect(screen.getByText("Use this year's free estimate?")).toBeOnTheScreen();
   // Once in the form and once in the sheet.
@@ -38,9 +38,9 @@ test('the confirmation repeats the amounts', async () => {
 test('declining the confirmation spends nothing', async () => {
   await openSimulator();
   await typeSampleAmounts();
-  await press(SUBMIT_LABEL);
+  await pressControl(SUBMIT_LABEL);
 
-  await press('Edit the figures');
+  await pressControl('Edit the figures');
 
   expect(screen.getByText(UNUSED_TEXT)).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test('invalid input spends nothing and asks for no confirmation', async () => {
   await typeSampleAmounts();
   await typeText('Taxable sales', '1e3');
 
-  await press(SUBMIT_LABEL);
+  await pressControl(SUBMIT_LABEL);
 
   expect(screen.queryByText(CONFIRM_LABEL)).not.toBeOnTheScreen();
   expect(screen.getByText(UNUSED_TEXT)).toBeOnTheScreen();
@@ -72,7 +72,7 @@ test('a second press during the save makes one run and opens no Paywall', async 
   services.storage.faults.setMode('hang', 'setMany');
   await spendFreeRun();
 
-  await press(SUBMIT_LABEL);
+  await pressControl(SUBMIT_LABEL);
   services.storage.faults.setMode('succeed');
   await runAndFlush(() => services.storage.faults.completeHungCalls());
 
@@ -84,9 +84,9 @@ test('the last result stays viewable after a restart', async () => {
   const services = await openSimulator();
   await spendFreeRun();
   await restartApp(services);
-  await press('Simulator', 'tab');
+  await pressControl('Simulator', 'tab');
 
-  await press('See the last result');
+  await pressControl('See the last result');
 
   expect(screen.getByText(SAMPLE_TOTAL)).toBeOnTheScreen();
 });
@@ -94,9 +94,9 @@ test('the last result stays viewable after a restart', async () => {
 test('a purchase on the Paywall lets the run go through', async () => {
   await openSimulator({ device: { lastSimulationOn: '2027-01-04' } });
   await typeSampleAmounts();
-  await press(SUBMIT_LABEL);
+  await pressControl(SUBMIT_LABEL);
 
-  await press(/¥2,400/);
+  await pressControl(/¥2,400/);
 
   expect(screen.getByText(SAMPLE_TOTAL)).toBeOnTheScreen();
 });
@@ -104,7 +104,7 @@ test('a purchase on the Paywall lets the run go through', async () => {
 test('with the run used, an empty form leads to the Paywall', async () => {
   await openSimulator({ device: { lastSimulationOn: '2027-01-04' } });
 
-  await press(SUBMIT_LABEL);
+  await pressControl(SUBMIT_LABEL);
 
   expect(screen.getByText('Kijitsu Pro')).toBeOnTheScreen();
 });
@@ -112,7 +112,7 @@ test('with the run used, an empty form leads to the Paywall', async () => {
 test('the allowance returns on 1 January', async () => {
   const services = await openSimulator({ today: '2026-12-31' });
   await spendFreeRun();
-  await press('Back');
+  await pressControl('Back');
   expect(screen.getByText(USED_TEXT)).toBeOnTheScreen();
 
   await resumeOn(services, '2027-01-01');
@@ -127,7 +127,7 @@ test('a Pro user runs again without a confirmation', async () => {
   });
   await typeSampleAmounts();
 
-  await press(SUBMIT_LABEL);
+  await pressControl(SUBMIT_LABEL);
 
   expect((await readSavedData(services)).simulationRuns).toHaveLength(2);
 });

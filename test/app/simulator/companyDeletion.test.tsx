@@ -2,15 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { buildCompanyData } from '../../builders';
 import { buildSimulationRun } from '../../buildSimulationRun';
 import { createCompanyThroughOnboarding } from '../../flows';
-import { press } from '../../renderApp';
+import { pressControl } from '../../renderApp';
 import { openSimulator, SAMPLE_TOTAL, spendFreeRun } from './simulatorFlows';
 
 async function deleteSampleCompany(): Promise<void> {
-  await press('Home', 'tab');
-  await press('Settings');
-  await press(/^Manage companies/);
-  await press('Delete Sample KK');
-  await press('Delete company');
+  await pressControl('Home', 'tab');
+  await pressControl('Settings');
+  await pressControl(/^Manage companies/);
+  await pressControl('Delete Sample KK');
+  await pressControl('Delete company');
 }
 
 test('a free user who starts over keeps the last result and gets no new run', async () => {
@@ -19,9 +19,9 @@ test('a free user who starts over keeps the last result and gets no new run', as
   await deleteSampleCompany();
   await createCompanyThroughOnboarding();
 
-  await press('Simulator', 'tab');
+  await pressControl('Simulator', 'tab');
   expect(screen.getByText(/used this year's free estimate/)).toBeOnTheScreen();
-  await press('See the last result');
+  await pressControl('See the last result');
 
   expect(screen.getByText(SAMPLE_TOTAL)).toBeOnTheScreen();
 });
@@ -38,12 +38,12 @@ test('an open result closes when its run is deleted with its company', async () 
       buildSimulationRun({ id: 'run-2', companyId: 'company-2' }),
     ],
   });
-  await press(/^FY Mar 2027, ¥/);
+  await pressControl(/^FY Mar 2027, ¥/);
 
   await deleteSampleCompany();
-  await press('Back');
-  await press('Back');
-  await press('Simulator', 'tab');
+  await pressControl('Back');
+  await pressControl('Back');
+  await pressControl('Simulator', 'tab');
 
   expect(screen.getByLabelText('Taxable income')).toBeOnTheScreen();
 });

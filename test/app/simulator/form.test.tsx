@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_PROFILE } from '../../../src/domain/company/taxProfile';
 import { buildCompanyData } from '../../builders';
-import { press, readSavedData, typeText } from '../../renderApp';
+import { pressControl, readSavedData, typeText } from '../../renderApp';
 import {
   openSimulator,
   SUBMIT_LABEL,
@@ -37,7 +37,7 @@ test.each([
   await typeSampleAmounts();
   await typeText('Taxable income', input);
 
-  await press(SUBMIT_LABEL);
+  await pressControl(SUBMIT_LABEL);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -56,7 +56,7 @@ test('an error waits until the field loses focus', async () => {
 test('the ¥10M question is asked only in the lower bracket', async () => {
   await openSimulator();
 
-  await press('Over ¥100M', 'radio');
+  await pressControl('Over ¥100M', 'radio');
 
   expect(screen.queryByText('Capital exceeds ¥10M')).not.toBeOnTheScreen();
 });
@@ -64,12 +64,12 @@ test('the ¥10M question is asked only in the lower bracket', async () => {
 test('the chosen year and switches reach the run', async () => {
   const services = await openSimulator({ isPro: true });
   await typeSampleAmounts();
-  await press(/^Switch fiscal year: FY Mar 2027/);
-  await press(/^FY Mar 2028/, 'radio');
-  await press('Capital exceeds ¥10M', 'switch');
-  await press('Amounts include consumption tax', 'switch');
+  await pressControl(/^Switch fiscal year: FY Mar 2027/);
+  await pressControl(/^FY Mar 2028/, 'radio');
+  await pressControl('Capital exceeds ¥10M', 'switch');
+  await pressControl('Amounts include consumption tax', 'switch');
 
-  await press(SUBMIT_LABEL);
+  await pressControl(SUBMIT_LABEL);
 
   expect((await readSavedData(services)).simulationRuns).toMatchObject([
     {
@@ -90,8 +90,8 @@ test("the status on the year's last day decides whether sales are asked", async 
   await openSimulator({ companies: [companyData] });
   expect(screen.getByLabelText('Taxable sales')).toBeOnTheScreen();
 
-  await press(/^Switch fiscal year/);
-  await press(/^FY Mar 2026/, 'radio');
+  await pressControl(/^Switch fiscal year/);
+  await pressControl(/^FY Mar 2026/, 'radio');
 
   expect(screen.queryByLabelText('Taxable sales')).not.toBeOnTheScreen();
 });
@@ -104,7 +104,7 @@ test('a first year is estimated for its own months', async () => {
   await openSimulator({ isPro: true, companies: [companyData] });
   await typeText('Taxable income', '0');
 
-  await press(SUBMIT_LABEL);
+  await pressControl(SUBMIT_LABEL);
 
   expect(
     screen.getByRole('button', { name: /^Inhabitant tax.*¥23,200$/ }),

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildCompanyData } from '../../builders';
 import { buildSimulationRun } from '../../buildSimulationRun';
-import { press } from '../../renderApp';
+import { pressControl } from '../../renderApp';
 import { openSimulator, SAMPLE_TOTAL } from './simulatorFlows';
 
 /** Run `n` has an income of `n` yen, and belongs to `companyIds[n - 1]`. */
@@ -32,7 +32,7 @@ test('the form lists the three latest runs, newest first', async () => {
 test('the history lists every run', async () => {
   await openSimulator({ isPro: true, simulationRuns: FOUR_RUNS });
 
-  await press('Show all 4');
+  await pressControl('Show all 4');
 
   expect(listShownIncomes()).toEqual(['4', '3', '2', '1']);
 });
@@ -50,16 +50,16 @@ test("another company's runs are left out, but not a deleted company's", async (
 test('an earlier run opens its result', async () => {
   await openSimulator({ isPro: true, simulationRuns: [buildSimulationRun()] });
 
-  await press(new RegExp(`^FY Mar 2027, ${SAMPLE_TOTAL}`));
+  await pressControl(new RegExp(`^FY Mar 2027, ${SAMPLE_TOTAL}`));
 
   expect(screen.getByText('¥1,835,300')).toBeOnTheScreen();
 });
 
 test('an empty history leads back to the form', async () => {
   await openSimulator();
-  await press('Earlier estimates');
+  await pressControl('Earlier estimates');
 
-  await press('Go to the simulator');
+  await pressControl('Go to the simulator');
 
   expect(screen.getByLabelText('Taxable income')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { SimulationRun } from '../../../src/domain/simulator/simulationRun';
 import { buildCompanyData } from '../../builders';
 import { buildSimulationRun } from '../../buildSimulationRun';
-import { press, type AppOptions } from '../../renderApp';
+import { pressControl, type AppOptions } from '../../renderApp';
 import { openSimulator, SAMPLE_TOTAL } from './simulatorFlows';
 
 async function openResult(
@@ -13,7 +13,7 @@ async function openResult(
     simulationRuns: [buildSimulationRun(fields)],
     ...options,
   });
-  await press('See the last result');
+  await pressControl('See the last result');
 }
 
 test.each([
@@ -40,7 +40,7 @@ test('a tax shows its bases and rates on request', async () => {
   await openResult();
   expect(screen.queryByText('¥8,000,000 × 15%')).not.toBeOnTheScreen();
 
-  await press('Corporate tax, ¥1,664,000');
+  await pressControl('Corporate tax, ¥1,664,000');
 
   expect(screen.getByText('¥8,000,000 × 15%')).toBeOnTheScreen();
   expect(screen.getByText('¥2,000,000 × 23.2%')).toBeOnTheScreen();
@@ -84,7 +84,7 @@ test('the stored results are shown, not a new calculation', async () => {
 test('the payment link opens the final return', async () => {
   await openResult();
 
-  await press('Payment due, Mon 31 May');
+  await pressControl('Payment due, Mon 31 May');
 
   expect(
     screen.getByText('Corporation Tax Act, Arts. 74, 75-2'),
@@ -95,7 +95,7 @@ test('under a filing extension the link opens the estimated payment', async () =
   const companies = [buildCompanyData({ hasFilingExtension: true })];
   await openResult({}, { companies });
 
-  await press('Estimated payment due, Mon 31 May');
+  await pressControl('Estimated payment due, Mon 31 May');
 
   expect(screen.getByText('Corporation Tax Act, Art. 75(7)')).toBeOnTheScreen();
 });
@@ -110,7 +110,7 @@ test('the run of a deleted company is shown without a payment link', async () =>
 test("editing returns to the form with the run's inputs", async () => {
   await openResult({ isTaxIncluded: true });
 
-  await press(/^Edit the figures/);
+  await pressControl(/^Edit the figures/);
 
   expect(screen.getByLabelText('Taxable sales')).toHaveDisplayValue('30000000');
   expect(
@@ -121,8 +121,8 @@ test("editing returns to the form with the run's inputs", async () => {
 test('deleting the run returns to the form', async () => {
   await openResult();
 
-  await press('Delete this estimate');
-  await press('Delete');
+  await pressControl('Delete this estimate');
+  await pressControl('Delete');
 
   expect(screen.getByLabelText('Taxable income')).toBeOnTheScreen();
   expect(screen.queryByText(SAMPLE_TOTAL)).not.toBeOnTheScreen();

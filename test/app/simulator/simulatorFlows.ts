@@ -1,6 +1,11 @@
 import { buildCompanyData } from '../../builders';
 import type { FakeServices } from '../../fakes/createFakeServices';
-import { press, renderApp, typeText, type AppOptions } from '../../renderApp';
+import {
+  pressControl,
+  renderApp,
+  typeText,
+  type AppOptions,
+} from '../../renderApp';
 
 export const SUBMIT_LABEL = 'Estimate my taxes';
 export const CONFIRM_LABEL = 'Use it and estimate';
@@ -15,7 +20,7 @@ export async function openSimulator(
     companies: [buildCompanyData({ today: options.today })],
     ...options,
   });
-  await press('Simulator', 'tab');
+  await pressControl('Simulator', 'tab');
   return services;
 }
 
@@ -28,6 +33,6 @@ export async function typeSampleAmounts(): Promise<void> {
 /** As a free user with the year's run unused. */
 export async function spendFreeRun(): Promise<void> {
   await typeSampleAmounts();
-  await press(SUBMIT_LABEL);
-  await press(CONFIRM_LABEL);
+  await pressControl(SUBMIT_LABEL);
+  await pressControl(CONFIRM_LABEL);
 }

@@ -28,7 +28,7 @@ import {
 } from '../../reconcilerSetup';
 import {
   advanceClock,
-  press,
+  pressControl,
   runAndFlush,
   type AppOptions,
 } from '../../renderApp';
@@ -237,9 +237,9 @@ test('an old write that completes after its timeout is replaced', async () => {
 
 test('Settings explains how to add the widget', async () => {
   await renderProApp();
-  await press('Settings');
+  await pressControl('Settings');
 
-  await press(/^Home screen widget/);
+  await pressControl(/^Home screen widget/);
 
   expect(screen.getByText(/then Add Widget/)).toBeOnTheScreen();
 });
